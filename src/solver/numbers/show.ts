@@ -1,0 +1,44 @@
+import type Fraction from 'fraction.js'
+
+import { hasFiniteDecimal, toFraction } from './fractions'
+
+/** `fractions` writes 3/4 where `decimals` writes 0.75. A third is 1/3 in both. */
+export type Notation = 'decimals' | 'fractions'
+
+export type Written = { text: string; rounded: boolean }
+
+const LARGEST_PLAIN = 1_000_000_000_000_000n
+const MOST_PLACES = 18
+const SCALE = BigInt('1' + '0'.repeat(MOST_PLACES))
+
+export function superscript(whole: number): string {
+  return String(whole).replace(/./g, (digit) => (digit === '-' ? '⁻' : '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]))
+}
+
+function writeRounded(size: number): string {
+  if (size >= 1e-6 && size <= 1e15) return String(Number(size.toPrecision(15)))
+  const [mantissa, exponent] = size.toExponential(5).split('e')
+  return `${Number(mantissa)} × 10${superscript(Number(exponent))}`
+}
+
+function writeExactly(top: bigint, bottom: bigint, notation: Notation): string | null {
+  if (top > LARGEST_PLAIN * bottom) return null
+  if (bottom === 1n) return String(top)
+  if (notation === 'fractions' || !hasFiniteDecimal(bottom)) {
+    return bottom <= SCALE ? `${top}/${bottom}` : null
+  }
+  if (SCALE % bottom !== 0n) return null
+  const places = String(((top % bottom) * SCALE) / bottom).padStart(MOST_PLACES, '0')
+  return `${top / bottom}.${places.replace(/0+$/, '')}`
+}
+
+/** A number as the learner sees it: exact where that is readable, and scientific above 10¹⁵. */
+export function write(value: Fraction, notation: Notation): Written {
+  const exact = writeExactly(value.n, value.d, notation)
+  const size = exact ?? writeRounded(Math.abs(value.valueOf()))
+  return { text: value.s < 0n && value.n !== 0n ? `−${size}` : size, rounded: exact === null }
+}
+
+export function showNumber(value: number): string {
+  return write(toFraction(value), 'decimals').text
+}
