@@ -73,7 +73,14 @@ const oldHermesGaps = ['at', 'toReversed', 'toSpliced', 'with'].map((property) =
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', '**/build', 'ios', 'android', 'test-results']),
   expo,
-  { rules: { 'no-empty': 'error', 'prefer-const': 'error' } },
+  {
+    rules: {
+      'no-empty': 'error',
+      'prefer-const': 'error',
+      // It objects to `fc.assert` and other uses that the libraries' own docs advise.
+      'import/no-named-as-default-member': 'off',
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,
@@ -101,7 +108,10 @@ module.exports = defineConfig([
     files: [file],
     rules: confineImports(name),
   })),
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
   {
     files: tests,
     // Jest provides its globals, and a mock's factory has to `require` what it returns.
