@@ -1,4 +1,8 @@
+const tsx = require('tsx/cjs/api')
+
 const { version } = require('./package.json')
+
+const { colors } = tsx.require('./src/theme/colors.ts', __filename)
 
 const bundleId = 'app.numhop'
 // The stores want a higher number with every upload.
@@ -13,6 +17,9 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  backgroundColor: colors.paper,
+  primaryColor: colors.teal,
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: bundleId,
     buildNumber: String(build),
@@ -22,6 +29,11 @@ module.exports = {
   android: {
     package: bundleId,
     versionCode: build,
+    adaptiveIcon: {
+      backgroundColor: colors.teal,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+    },
     // A backup would copy the learner's answers off the phone.
     allowBackup: false,
     blockedPermissions: [
@@ -31,6 +43,12 @@ module.exports = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { lang: 'en' },
-  plugins: [[require.resolve('./plugins/withStorageLimit'), { megabytes: 100 }]],
+  web: { lang: 'en', favicon: './assets/favicon.png', themeColor: colors.paper },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.paper },
+    ],
+    ['./plugins/withStorageLimit', { megabytes: 256 }],
+  ],
 }
