@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native'
+import { colors, type ColorName } from '../../theme/colors'
+import { shapes, type ShapeName } from '../../theme/metrics'
+
+export type StickerLook = { shape: ShapeName; fill?: ColorName; edge?: ColorName }
+
+export function stickerStyle({
+  shape,
+  fill = 'white',
+  edge = 'ink',
+}: StickerLook): StyleProp<ViewStyle> {
+  return [shapes[shape], { backgroundColor: colors[fill], borderColor: colors[edge] }]
+}
+
+/** The outlined surface that every card, row and tile is cut from. */
+export default function Sticker({
+  shape,
+  fill,
+  edge,
+  style,
+  ...rest
+}: StickerLook & ViewProps): ReactNode {
+  return <View style={[stickerStyle({ shape, fill, edge }), style]} {...rest} />
+}

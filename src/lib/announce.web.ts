@@ -1,0 +1,9 @@
+// react-native-web announces nothing, so in a browser the words go to an unseen live region.
+const region = document.body.appendChild(document.createElement('div'))
+region.role = 'log'
+region.style.cssText =
+  'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)'
+
+export function announce(message: string): void {
+  region.textContent = message
+}
