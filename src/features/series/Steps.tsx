@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useCramped } from '../../components/ui/useColumn'
+import Words from '../../components/ui/Words'
+import { colors } from '../../theme/colors'
+import { radius, size, space } from '../../theme/metrics'
+import Maths from './Maths'
+
+const SUM = /\S+(?: [+−×÷=] \S+)+/g
+const LONGEST_UNBROKEN = 22
+
+/** A short sum is easier to follow on one line. */
+function keepSumsWhole(step: string): string {
+  return step.replace(SUM, (sum) =>
+    sum.length > LONGEST_UNBROKEN ? sum : sum.replace(/ /g, '\u00A0'),
+  )
+}
+
+export default function Steps({ steps }: { steps: string[] }): ReactNode {
+  const cramped = useCramped()
+  return (
+    <View role="list" aria-label="Steps" style={styles.list}>
+      {steps.map((step, index) => (
+        <View key={index} role="listitem" style={styles.step}>
+          <View style={styles.disc}>
+            <Words voice="mark" color="white" centred>
+              {index + 1}
+            </Words>
+          </View>
+          <Maths style={styles.text}>{cramped ? step : keepSumsWhole(step)}</Maths>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  step: { alignItems: 'flex-start', flexDirection: 'row', gap: space.sm },
+  disc: {
+    backgroundColor: colors.ink,
+    borderRadius: radius.pill,
+    height: size.bullet,
+    justifyContent: 'center',
+    minWidth: size.bullet,
+  },
+  text: { flex: 1 },
+})
