@@ -43,6 +43,7 @@ module.exports = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  updates: { enabled: false },
   web: { lang: 'en', favicon: './assets/favicon.png', themeColor: colors.paper },
   plugins: [
     [

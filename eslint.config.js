@@ -35,8 +35,8 @@ const zones = [
 ]
 
 const soleImporters = {
-  'react-native-svg': 'src/features/**/*{Chart,Trend}*.tsx',
-  'react-native-modal': 'src/components/ui/*.tsx',
+  'react-native-svg': 'src/features/iq/TrendChart.tsx',
+  'react-native-modal': 'src/components/ui/Dialog.tsx',
 }
 const confineImports = (allowed) => ({
   'no-restricted-imports': [

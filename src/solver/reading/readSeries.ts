@@ -9,31 +9,38 @@ const MAX_TERMS = 30
 
 const BLANK = /^(?:[?_-]+|x+|n)$/i
 
-/** Forms with two honest readings, where a guess could solve a series that nobody typed. */
-const UNCLEAR: [form: RegExp, advice: string][] = [
+/** A form with two honest readings, where a guess could solve a series that nobody typed. */
+type Unclear = [form: RegExp, advice: string]
+
+const UNCLEAR_AS_TYPED: Unclear[] = [
+  [/\(\d+(?:\.\d+)?\)/, 'may be a label or a negative number. Write it without brackets'],
+  [
+    /(?:^|\s)\d{1,3}\.(?=\s+[-−]?\d)|^\d{1,3}\)/,
+    'looks like a label. Enter only the terms, with commas between',
+  ],
+]
+const UNCLEAR_WHEN_TIDIED: Unclear[] = [
   [/\b\d+(?:-\s*|\s+-\s+)\.?\d+/, 'has a dash that may be a minus. Put commas between the numbers'],
   [/\.{2,}/, 'may hide any number of terms. Type ? for one missing number'],
   [/,\s+,/, 'has nothing between its commas. Remove one, or type ? for a missing number'],
 ]
-/** `12.`, `3)` or `(4)` before a number, as exam papers mark their questions and options. */
-const NUMBERING = /(?:^|\s)(\d{1,3}\.|\(\d{1,2}\)|^\d{1,3}\))\s+[-−]?\d/
+
+function findUnclear(text: string, forms: Unclear[]): Refusal | null {
+  for (const [form, advice] of forms) {
+    const found = form.exec(text)
+    if (found) return { error: `${quote(found[0].trim())} ${advice}` }
+  }
+  return null
+}
 
 /** Reads a series as people type or paste it. */
 export function readSeries(text: string): Reading | Refusal {
   if (text.length > MAX_LENGTH) {
     return { error: `That text is too long. Enter at most ${MAX_TERMS} numbers` }
   }
-  const numbering = NUMBERING.exec(text)
-  if (numbering) {
-    return {
-      error: `${quote(numbering[1])} looks like a label. Enter only the terms, with commas between`,
-    }
-  }
   const line = tidy(text)
-  for (const [form, advice] of UNCLEAR) {
-    const found = form.exec(line)
-    if (found) return { error: `${quote(found[0])} ${advice}` }
-  }
+  const unclear = findUnclear(text, UNCLEAR_AS_TYPED) ?? findUnclear(line, UNCLEAR_WHEN_TIDIED)
+  if (unclear) return unclear
   const pieces = splitTerms(line)
   if ('error' in pieces) return pieces
 

@@ -169,6 +169,7 @@ describe('commas and spaces between digits', () => {
     ['125, 625, 3,125, 15,625', [125, 625, 3125, 15625]],
     ['999, ?, 1,001, 1,002', [999, null, 1001, 1002]],
     ['"1,500","2,500","3,500"', [1500, 2500, 3500]],
+    ['125,625,"3,125","15,625"', [125, 625, 3125, 15625]],
     ['1,234.5; 2,345.5; 3,456.5', [1234.5, 2345.5, 3456.5]],
     ['1/10, 1/100, 1/1,000', [0.1, 0.01, 0.001]],
     ['50,000, 1,00,000, 1,50,000', [50000, 100000, 150000]],
@@ -196,7 +197,8 @@ test.each([
   ['3, 7, , 15', /nothing between its commas/],
   ['12. 3, 7, 11', /^“12.” looks like a label/],
   ['4) 3, 7, 11', /looks like a label/],
-  ['3, 7, 11, ? (1) 15 (2) 16', /looks like a label/],
+  ['3, 7, 11, ? (1) 15 (2) 16', /may be a label or a negative number/],
+  ['(2), 4, (8), 16', /may be a label or a negative number/],
 ])('%j could be read two ways, so it asks', (text, message) => {
   expect(read(text)).toMatch(message)
 })
