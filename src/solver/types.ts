@@ -89,3 +89,26 @@ export type Solution = {
   /** Only when `pattern` is null. */
   suspect: Suspect | null
 }
+
+/** A wrong answer that comes from a known mistake. */
+export type Slip = {
+  kind:
+    | 'last-gap'
+    | 'last-ratio'
+    | 'other-strand'
+    | 'too-far'
+    | 'halfway'
+    | 'wrong-turn'
+    | 'unfinished'
+    | 'sign'
+    | 'added'
+    | 'stale'
+    | 'side'
+    | 'miscount'
+  value: number
+  /** "95 adds the last gap, 32, again. Here the gap changes." */
+  message: string
+}
+
+/** What the quiz needs to know about a series. `answer` is its blank, or else its next term. */
+export type Lesson = { answer: number; pattern: Pattern; slips: Slip[] }

@@ -2,12 +2,12 @@ export const TOLERANCE = 1e-9
 
 /**
  * Whole numbers compare exactly and decimals within the tolerance. It shrinks for tiny values,
- * which would otherwise all be equal.
+ * which would otherwise all be equal, and allows large decimals their last bit of rounding.
  */
 export function same(a: number, b: number): boolean {
   if (a === b) return true
   const apart = Math.abs(a - b)
-  return apart <= TOLERANCE && apart <= Math.abs(a) * 1e-6
+  return apart <= Math.abs(a) * (apart <= TOLERANCE ? 1e-6 : 5e-16)
 }
 
 /** `a − b` without the dust that cancelling leaves: 1000000.2 − 1000000.1 is exactly 0.1. */

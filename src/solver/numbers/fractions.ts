@@ -31,6 +31,10 @@ export function lowestTerms(value: number): Ratio | null {
   return nearestRatio(value, Math.abs(value) * 1e-12, 1e5)
 }
 
+export function commonDivisor(a: number, b: number): number {
+  return b === 0 ? Math.abs(a) : commonDivisor(b, a % b)
+}
+
 export function hasFiniteDecimal(bottom: bigint): boolean {
   let rest = bottom
   while (rest % 2n === 0n) rest /= 2n

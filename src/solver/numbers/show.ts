@@ -11,14 +11,15 @@ const LARGEST_PLAIN = 1_000_000_000_000_000n
 const MOST_PLACES = 18
 const SCALE = BigInt('1' + '0'.repeat(MOST_PLACES))
 
-export function superscript(whole: number): string {
-  return String(whole).replace(/./g, (digit) => (digit === '-' ? '⁻' : '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)]))
+/** Raises a whole number, or a sum in n such as `n + 1`. */
+export function superscript(text: string): string {
+  return text.replace(/./g, (sign) => '⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁻⁺ⁿ'.charAt('0123456789-−+n'.indexOf(sign)))
 }
 
 function writeRounded(size: number): string {
   if (size >= 1e-6 && size <= 1e15) return String(Number(size.toPrecision(15)))
   const [mantissa, exponent] = size.toExponential(5).split('e')
-  return `${Number(mantissa)} × 10${superscript(Number(exponent))}`
+  return `${Number(mantissa)} × 10${superscript(String(Number(exponent)))}`
 }
 
 function writeExactly(top: bigint, bottom: bigint, notation: Notation): string | null {

@@ -1,0 +1,3 @@
+export { lessonOn } from './lesson'
+export { solve } from './solve'
+export type * from './types'

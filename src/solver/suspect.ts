@@ -1,0 +1,32 @@
+import { findAnswers, numbersOf } from './answers'
+import { notationOf } from './explain/answer'
+import { knownNumbers, nameOf } from './explain/naming'
+import { fixedText } from './explain/words'
+import { readSeries } from './reading/readSeries'
+import { findMends } from './search/mends'
+import type { Suspect } from './types'
+
+const MOST_TRIED = 3
+
+/** A change is offered only if tapping it leads to a confirmed pattern. */
+export function findSuspect(numbers: number[], texts: string[]): Suspect | null {
+  const notation = notationOf(texts)
+  for (const { index, value } of findMends(numbers, Infinity).slice(0, MOST_TRIED)) {
+    const mended = texts.map((text, i) => (i === index ? fixedText(value, notation) : text))
+    const corrected = mended.join(', ')
+    const reading = readSeries(corrected)
+    if ('error' in reading) continue
+    const { distinct, aliases } = findAnswers(reading, 1)
+    if (distinct.length === 0 || distinct[0].working.rule.spare === 0) continue
+
+    const known = [...distinct, ...aliases]
+      .map(({ working }) => knownNumbers(working.rule, notation))
+      .find((name) => name !== null)
+    const outcome = known
+      ? `these would be ${known.toLowerCase()}`
+      : `the pattern would be “${nameOf(distinct[0])}”`
+    const message = `If ${texts[index]} were ${mended[index]}, ${outcome}`
+    return { index, found: numbers[index], expected: numbersOf(reading)[index], message, corrected }
+  }
+  return null
+}
