@@ -13,7 +13,7 @@ const BLANK = /^(?:[?_-]+|x+|n)$/i
 type Unclear = [form: RegExp, advice: string]
 
 const UNCLEAR_AS_TYPED: Unclear[] = [
-  [/\(\d+(?:\.\d+)?\)/, 'may be a label or a negative number. Write it without brackets'],
+  [/\B\(\d+(?:\.\d+)?\)/, 'may be a label or a negative number. Write it without brackets'],
   [
     /(?:^|\s)\d{1,3}\.(?=\s+[-−]?\d)|^\d{1,3}\)/,
     'looks like a label. Enter only the terms, with commas between',
