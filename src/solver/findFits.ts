@@ -1,16 +1,12 @@
 import { fitArithmetic } from './detect/basics'
 import { detect, DETECTORS, type Fit } from './detect/detectors'
 import { difference, isBlank, same } from './numbers/compare'
-import { chain, constant, type Rule, unroll } from './rules/rule'
+import { chain, constant, type Rule, termAt } from './rules/rule'
 import { acceptableCost, deepSearch } from './search/deepSearch'
 import { splitRoots } from './search/guessSpecial'
 import { findMends } from './search/mends'
 import { survey } from './search/survey'
 import { T } from './tune'
-
-function termAt(rule: Rule, place: number): number {
-  return unroll(rule, place + 1)[place]
-}
 
 function precedence({ detector }: Fit): number {
   return DETECTORS.findIndex((each) => each === detector)

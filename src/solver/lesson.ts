@@ -1,6 +1,7 @@
 import { findAnswers } from './answers'
 import { describe } from './explain/pattern'
 import { findSlips } from './explain/slips'
+import { workThrough } from './explain/working'
 import { readSeries } from './reading/readSeries'
 import type { Lesson } from './types'
 
@@ -10,9 +11,12 @@ export function lessonOn(text: string): Lesson | null {
   const [answer] = 'error' in reading ? [] : findAnswers(reading, 1).distinct
   if (!answer) return null
   const { working, asked } = answer
+  // A question is explained as far as its answer, and no further.
+  const standings = working.standings.slice(0, Math.max(asked + 1, working.typed.length))
+  const shortened = workThrough(working.rule, { ...working, standings })
   return {
     answer: working.values[asked].value.valueOf(),
-    pattern: describe(answer),
+    pattern: describe({ ...answer, working: shortened, ends: false }),
     slips: findSlips(working, asked),
   }
 }

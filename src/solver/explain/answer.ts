@@ -10,10 +10,17 @@ import { type Exact, workOut } from './exact'
 import { formulaAt, scopeAt, type Standing, type Working, workThrough } from './working'
 
 /** How many terms are predicted. */
-export const AHEAD = 3
+const AHEAD = 3
 
-/** A fit, worked through exactly. `asked` is the place of the blank, or else of the next term. */
-export type Answer = { working: Working; detector: Detector | null; asked: number }
+/** A fit, worked through exactly. */
+export type Answer = {
+  working: Working
+  detector: Detector | null
+  /** The place of the blank, or else of the next term. */
+  asked: number
+  /** The rule gives out before three more terms, as when it comes to divide by zero. */
+  ends: boolean
+}
 
 export function showTerm(term: Term): string {
   return term.text.replace('-', '−')
@@ -52,5 +59,5 @@ export function answerWith({ rule, detector }: Fit, typed: (Exact | null)[]): An
   const notation = notationOf(typed.map((term) => term?.text ?? ''))
   const working = workThrough(rule, { noun: 'term', standings, typed, notation })
   if (!holdsExactly(working)) return null
-  return { working, detector, asked }
+  return { working, detector, asked, ends: standings.length < rough.length }
 }

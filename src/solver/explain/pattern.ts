@@ -1,5 +1,5 @@
 import type { Pattern } from '../types'
-import { AHEAD, type Answer } from './answer'
+import type { Answer } from './answer'
 import { draw } from './drawing'
 import { identify, nameOf } from './naming'
 import { writeRule } from './ruleText'
@@ -18,7 +18,7 @@ export function describe(answer: Answer): Pattern {
   const next = values.filter((_, at) => standings[at] === 'ahead')
   const steps = writeSteps(working)
   if (detector?.note) steps.unshift(detector.note)
-  if (next.length < AHEAD) {
+  if (answer.ends) {
     steps.push(
       sides.some((side) => side.rule.kind === 'free')
         ? 'A new group could open with any number, so no more terms can be predicted.'

@@ -54,7 +54,7 @@ function shortcuts(working: Working, at: number): Mistake[] {
 function wrongPlace(working: Working, at: number): Mistake[] {
   const { values, standings, rule, notation } = working
   if (standings[at + 1] === 'ahead') {
-    return rule.kind === 'strands' && !isCycle(working)
+    return rule.kind === 'strands'
       ? [
           {
             kind: 'other-strand',
@@ -196,6 +196,13 @@ function miscounts(working: Working, at: number): Mistake[] {
 function mistakesAt(working: Working, at: number): Mistake[] {
   const { rule, sides } = working
   const general = [...shortcuts(working, at), ...wrongPlace(working, at)]
+  if (isCycle(working)) {
+    const why = 'is in the cycle, but it is not its turn.'
+    return [
+      ...sides.map(({ values: [result] }): Mistake => ({ kind: 'wrong-turn', result, why })),
+      ...general,
+    ]
+  }
   if (rule.kind === 'strands') {
     const own = mistakesAt(sides[at % sides.length], Math.floor(at / sides.length))
     const twice = 'continues the right series, but by one step too many.'

@@ -101,6 +101,10 @@ export function unroll(rule: Rule, length: number): number[] {
   return terms
 }
 
+export function termAt(rule: Rule, place: number): number {
+  return unroll(rule, place + 1)[place]
+}
+
 /** The chain that makes `terms`, if one does. A blank among its seeds is worked out backwards. */
 export function chainThrough(
   terms: number[],
