@@ -4,17 +4,8 @@ import { useCramped } from '../../components/ui/useColumn'
 import Words from '../../components/ui/Words'
 import { colors } from '../../theme/colors'
 import { radius, size, space } from '../../theme/metrics'
+import { keepSumsWhole } from './keepSumsWhole'
 import Maths from './Maths'
-
-const SUM = /\S+(?: [+−×÷=] \S+)+/g
-const LONGEST_UNBROKEN = 22
-
-/** A short sum is easier to follow on one line. */
-function keepSumsWhole(step: string): string {
-  return step.replace(SUM, (sum) =>
-    sum.length > LONGEST_UNBROKEN ? sum : sum.replace(/ /g, '\u00A0'),
-  )
-}
 
 export default function Steps({ steps }: { steps: string[] }): ReactNode {
   const cramped = useCramped()

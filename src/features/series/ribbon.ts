@@ -23,9 +23,7 @@ export function unroll({ tiles, hops }: Drawing, size: DrawingSize): Ribbon {
     Math.max(size.tileWidth, textWidth(text, size.termFont) + 2 * size.padding),
   )
   const labelWidth = (text: string): number => textWidth(text, size.labelFont) + arc.labelGap
-  const rooms = tiles.map(({ caption = '' }, index) =>
-    Math.max(widths[index], textWidth(caption, size.labelFont) + arc.inset),
-  )
+  const rooms = tiles.map(({ caption = '' }, index) => Math.max(widths[index], labelWidth(caption)))
 
   const centres: number[] = []
   let edge = 0

@@ -1,6 +1,7 @@
 // Upper bounds for Inter Bold, in ems. Working widths out saves a frame spent measuring them.
 const GLYPH_WIDTHS: [RegExp, number][] = [
-  [/[ .,!()/]/, 0.39],
+  [/ /, 0.28],
+  [/[.,!()/]/, 0.39],
   [/[1⁰¹²³⁴-⁹ⁿ⁺⁻]/, 0.49],
 ]
 const WIDEST_GLYPH = 0.69

@@ -1,0 +1,29 @@
+import { showToast } from '../../components/ui/toast'
+import { feelVerdict } from '../../lib/haptics'
+import type { Coaching } from '../../quiz/coaching'
+import type { Verdict } from '../../quiz/quiz'
+import { showNumber } from '../../solver/numbers/show'
+import { speak } from '../series/speech'
+import { lookOf, type VerdictLook } from './verdicts'
+
+export type Feedback = { correct: boolean; look: VerdictLook; title: string; slip: string | null }
+
+export function feedbackOn(
+  { given, correct }: Verdict,
+  answer: number,
+  coaching: Coaching,
+): Feedback {
+  return {
+    correct,
+    look: lookOf(correct),
+    title: `${correct ? 'Yes, it’s' : 'The answer is'} ${showNumber(answer)}`,
+    slip: correct ? null : coaching.slipFor(given),
+  }
+}
+
+/** The parts of a verdict that happen once: the toast, the haptic and the announcement. */
+export function proclaim({ correct, look, title, slip }: Feedback): void {
+  const text = correct ? 'Correct' : 'Not quite'
+  showToast({ icon: look.icon, text, spoken: speak(`${text}. ${title}. ${slip ?? ''}`) })
+  feelVerdict(correct)
+}
