@@ -4,7 +4,7 @@ import { lessonOn } from '../../src/solver'
 import { findFits } from '../../src/solver/findFits'
 import { same } from '../../src/solver/numbers/compare'
 import { termAt } from '../../src/solver/rules/rule'
-import { acceptableCost, deepSearch } from '../../src/solver/search/deepSearch'
+import { getMaxAcceptedCost, runDeepSearch } from '../../src/solver/search/deepSearch'
 
 export type Puzzle = Pick<Question, 'difficulty' | 'prompt' | 'terms' | 'answer'> & {
   blankIndex: number
@@ -22,7 +22,7 @@ export function acceptedAnswers({ terms, blankIndex }: Puzzle): { value: number;
   if (blankIndex < terms.length) series.splice(blankIndex, 0, NaN)
   return [
     ...findFits(series).map((fit) => fit.rule),
-    ...deepSearch(series, acceptableCost(series), Infinity),
+    ...runDeepSearch(series, getMaxAcceptedCost(series), Infinity),
   ]
     .map((rule) => ({ value: termAt(rule, blankIndex), cost: rule.cost }))
     .filter(({ value }) => Number.isFinite(value))

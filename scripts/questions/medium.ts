@@ -3,7 +3,6 @@ import { interleave } from '../../src/solver/rules/rule'
 import {
   byPlace,
   fromEarlier,
-  primesFrom,
   type Recipe,
   scaling,
   signed,

@@ -1,7 +1,7 @@
 import { type Answer, answerWith, asTyped } from './explain/answer'
 import { findFits } from './findFits'
 import { agrees } from './numbers/compare'
-import { unroll } from './rules/rule'
+import { generateTerms } from './rules/rule'
 import type { Reading } from './types'
 
 export type Answers = {
@@ -21,7 +21,7 @@ export function findAnswers(reading: Reading, most: number): Answers {
   const aliases: Answer[] = []
   const predictions: number[][] = []
   for (const fit of findFits(numbersOf(reading))) {
-    const prediction = unroll(fit.rule, typed.length + (typed.includes(null) ? 0 : 1))
+    const prediction = generateTerms(fit.rule, typed.length + (typed.includes(null) ? 0 : 1))
     const twin = predictions.findIndex((other) => agrees(other, prediction))
     const isAlias = twin === 0 && fit.detector?.aliasOf === (distinct[0].detector?.id ?? null)
     const answer = (isAlias || (twin < 0 && distinct.length < most)) && answerWith(fit, typed)

@@ -2,66 +2,80 @@ import { fitArithmetic } from './detect/basics'
 import { detect, DETECTORS, type Fit } from './detect/detectors'
 import { difference, isBlank, same } from './numbers/compare'
 import { chain, constant, type Rule, termAt } from './rules/rule'
-import { acceptableCost, deepSearch } from './search/deepSearch'
-import { splitRoots } from './search/guessSpecial'
-import { findMends } from './search/mends'
-import { survey } from './search/survey'
-import { T } from './tune'
+import { isLikelyTypo } from './search/corrections'
+import { getMaxAcceptedCost, runDeepSearch } from './search/deepSearch'
+import { splitRoots } from './search/guessPowers'
+import { getSeriesStats } from './search/seriesStats'
 
-function precedence({ detector }: Fit): number {
-  return DETECTORS.findIndex((each) => each === detector)
+/** A rule within this cost of the winner is reported as a rival. */
+const RIVAL_COST_SLACK = 3
+
+/** Rules this far over the accepted cost still suggest a blank's value to the named detectors. */
+const SUGGESTION_COST_SLACK = 6
+
+/** Added to a thin fit's cost when it is compared with a rule from the deeper search. */
+const THIN_FIT_COST = 1
+
+function getPrecedence({ detector }: Fit): number {
+  return DETECTORS.findIndex((candidate) => candidate === detector)
 }
 
-/** The named detectors need every term, so they try each value that the search suggests. */
-function detectAround(terms: number[], blank: number, suggestions: Rule[]): Fit[] {
-  const values = new Set(suggestions.map((rule) => difference(termAt(rule, blank), 0)))
+/** The named detectors need every term, so they run on each value that `suggestions` give the blank. */
+function detectWithBlank(terms: number[], blankIndex: number, suggestions: Rule[]): Fit[] {
+  const knownCount = terms.length - 1
+  const values = new Set(suggestions.map((rule) => difference(termAt(rule, blankIndex), 0)))
   return Array.from(values)
-    .flatMap((value) => detect(terms.map((term, i) => (i === blank ? value : term))))
-    .filter(({ rule, detector }) => rule.spare > 1 || detector?.thinOn === terms.length - 1)
+    .flatMap((value) => detect(terms.map((term, i) => (i === blankIndex ? value : term))))
+    .filter(({ rule, detector }) => rule.spare > 1 || detector?.thinOn === knownCount)
     .map(({ rule, detector }) => {
-      const spare = detector?.thinOn === terms.length - 1 ? 0 : rule.spare - 1
+      const spare = detector?.thinOn === knownCount ? 0 : rule.spare - 1
       return { rule: { ...rule, spare }, detector }
     })
-    .sort((a, b) => precedence(a) - precedence(b) || a.rule.cost - b.rule.cost)
+    .sort((a, b) => getPrecedence(a) - getPrecedence(b) || a.rule.cost - b.rule.cost)
 }
 
 /** A quadratic or cubic may be better known as powers: 4, 11, 30, 67, 128 is also "Cubes + 3". */
-function asPowers(terms: number[], { detector }: Fit): Fit[] {
+function findPowerAliases(terms: number[], { detector }: Fit): Fit[] {
   if (detector?.id !== 'quadratic' && detector?.id !== 'cubic') return []
-  return splitRoots(survey(terms)).flatMap(({ shape, sides: [bases, [exponent], [shift]] }) => {
-    const steady = fitArithmetic(bases)
-    if (!steady) return []
-    const rule = chain(shape, [], [steady, constant(exponent), constant(shift)], steady.spare)
+  return splitRoots(getSeriesStats(terms)).flatMap(({ shape, sides }) => {
+    const [bases, [exponent], [shift]] = sides
+    const baseRule = fitArithmetic(bases)
+    if (!baseRule) return []
+    const rule = chain(shape, [], [baseRule, constant(exponent), constant(shift)], baseRule.spare)
     return { rule, detector: { id: shape.idea.id, aliasOf: detector.id } }
   })
 }
 
 /**
- * Every rule that fits, the winner first. The first named detector with a spare term wins.
- * Failing that, the cheapest rule does, and a thin fit keeps its name wherever it agrees with it.
+ * Every rule that fits `terms`, the winner first. The first named detector with a spare term wins.
+ * Otherwise the cheapest rule wins, and a thin fit keeps its name if it predicts the same value.
  */
 export function findFits(terms: number[]): Fit[] {
-  const blank = terms.findIndex(isBlank)
-  const asked = blank < 0 ? terms.length : blank
-  const limit = acceptableCost(terms)
-  const suggestions = blank < 0 ? null : deepSearch(terms, limit + T.lax, T.lax)
-  const named = suggestions ? detectAround(terms, blank, suggestions) : detect(terms)
-  const firm = named.filter((fit) => fit.rule.spare > 0)
-  const thin = named.filter((fit) => fit.rule.spare === 0)
-  if (firm.length > 0) return [...firm, ...asPowers(terms, firm[0]), ...thin]
-
-  const rules = suggestions ?? deepSearch(terms, limit, T.rival)
-  const deep = rules
-    .filter((rule) => rule.cost < Math.min(limit, rules[0].cost + T.rival))
-    .map((rule) => ({ rule, detector: null }))
-  // A far simpler rule with one wrong term is likelier than an involved rule with none.
-  if (blank < 0 && thin.length === 0 && deep.length > 0) {
-    if (findMends(terms, deep[0].rule.cost - T.typo).length > 0) return []
+  const blankIndex = terms.findIndex(isBlank)
+  const hasBlank = blankIndex >= 0
+  const maxCost = getMaxAcceptedCost(terms)
+  const suggestions = hasBlank
+    ? runDeepSearch(terms, maxCost + SUGGESTION_COST_SLACK, SUGGESTION_COST_SLACK)
+    : null
+  const namedFits = suggestions ? detectWithBlank(terms, blankIndex, suggestions) : detect(terms)
+  const confirmedFits = namedFits.filter((fit) => fit.rule.spare > 0)
+  const thinFits = namedFits.filter((fit) => fit.rule.spare === 0)
+  if (confirmedFits.length > 0) {
+    return [...confirmedFits, ...findPowerAliases(terms, confirmedFits[0]), ...thinFits]
   }
-  const overruled =
-    thin.length > 0 &&
-    deep.length > 0 &&
-    deep[0].rule.cost < thin[0].rule.cost + T.thin &&
-    !same(termAt(deep[0].rule, asked), termAt(thin[0].rule, asked))
-  return overruled ? [...deep, ...thin] : [...thin, ...deep]
+
+  const rules = suggestions ?? runDeepSearch(terms, maxCost, RIVAL_COST_SLACK)
+  const deepFits = rules
+    .filter((rule) => rule.cost < Math.min(maxCost, rules[0].cost + RIVAL_COST_SLACK))
+    .map((rule) => ({ rule, detector: null }))
+  if (deepFits.length === 0) return thinFits
+  const deepRule = deepFits[0].rule
+  if (thinFits.length === 0) return !hasBlank && isLikelyTypo(terms, deepRule) ? [] : deepFits
+
+  const thinRule = thinFits[0].rule
+  const answerIndex = hasBlank ? blankIndex : terms.length
+  const isOverruled =
+    deepRule.cost < thinRule.cost + THIN_FIT_COST &&
+    !same(termAt(deepRule, answerIndex), termAt(thinRule, answerIndex))
+  return isOverruled ? [...deepFits, ...thinFits] : [...thinFits, ...deepFits]
 }

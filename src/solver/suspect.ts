@@ -3,7 +3,7 @@ import { notationOf } from './explain/answer'
 import { knownNumbers, nameOf } from './explain/naming'
 import { fixedText } from './explain/words'
 import { readSeries } from './reading/readSeries'
-import { findMends } from './search/mends'
+import { findCorrections } from './search/corrections'
 import type { Suspect } from './types'
 
 const MOST_TRIED = 3
@@ -11,7 +11,7 @@ const MOST_TRIED = 3
 /** A change is offered only if tapping it leads to a confirmed pattern. */
 export function findSuspect(numbers: number[], texts: string[]): Suspect | null {
   const notation = notationOf(texts)
-  for (const { index, value } of findMends(numbers, Infinity).slice(0, MOST_TRIED)) {
+  for (const { index, value } of findCorrections(numbers).slice(0, MOST_TRIED)) {
     const mended = texts.map((text, i) => (i === index ? fixedText(value, notation) : text))
     const corrected = mended.join(', ')
     const reading = readSeries(corrected)

@@ -63,6 +63,18 @@ export const sideBySide = shape(
   pair(X, '|', Y),
 )
 
+export const reversedTerms = shape(
+  {
+    id: 'reversed-digits',
+    name: 'A series written backwards',
+    hint: 'Read the digits of each term from right to left.',
+    nouns: ['hidden number'],
+    lead: 'Each # is a hidden number with its digits reversed',
+  },
+  6,
+  moved(moves.reversed, X),
+)
+
 const decimalParts: Idea = {
   id: 'decimal-parts',
   name: 'Before and after the point',

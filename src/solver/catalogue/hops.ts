@@ -1,15 +1,5 @@
 import { type Operator, pair } from '../rules/formula'
-import {
-  type Idea,
-  LAST,
-  SECOND_LAST,
-  type Shape,
-  shape,
-  TERM,
-  THIRD_LAST,
-  X,
-  Y,
-} from '../rules/shape'
+import { type Idea, LAST, SECOND_LAST, type Shape, shape, TERM, X, Y } from '../rules/shape'
 
 // Shapes that lead from one term to the next.
 
@@ -133,6 +123,7 @@ const turns: Idea = {
   nouns: ['hop number'],
 }
 
-export function takingTurns(operators: Operator[]): Shape {
-  return shape(turns, 2 * operators.length - 1, ...operators.map((op) => pair(LAST, op, X)))
+export function createTurnsShape(operators: Operator[]): Shape {
+  const cost = 2 * operators.length - 1 + (operators.includes('^') ? 2 : 0)
+  return shape(turns, cost, ...operators.map((op) => pair(LAST, op, X)))
 }

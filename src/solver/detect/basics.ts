@@ -1,8 +1,8 @@
 import { lastTwoMixed } from '../catalogue/combined'
 import { divisors, gaps, multiplyThenAdd, ratios } from '../catalogue/hops'
 import { countKnown, difference, isBlank, knownFrom, same } from '../numbers/compare'
-import { evaluate, type Place } from '../rules/formula'
-import { type Chain, chain, chainThrough, constant, type Rule } from '../rules/rule'
+import { evaluate, type EvaluationContext } from '../rules/formula'
+import { type Chain, chain, fitChain, constant, type Rule } from '../rules/rule'
 import type { Shape } from '../rules/shape'
 
 // Rules whose numbers can be solved from the terms directly. The named detectors and the deeper
@@ -84,14 +84,19 @@ export function fitPolynomial(terms: number[], degree: number): Rule | null {
 /** A shape whose side series, if it has any, are already settled. */
 export function fitShape(terms: number[], shape: Shape, numbers: number[] = []): Chain | null {
   const { formulas, order } = shape
-  const place: Place = { terms, at: order, parts: numbers.map((value) => [value]), partsAt: 0 }
-  for (; place.at < terms.length; place.at++) {
-    const made = evaluate(formulas[(place.at - order) % formulas.length], place)
-    if (!same(terms[place.at], made) && !isBlank(terms[place.at] + made)) return null
+  const place: EvaluationContext = {
+    terms,
+    termIndex: order,
+    parts: numbers.map((value) => [value]),
+    partIndex: 0,
+  }
+  for (; place.termIndex < terms.length; place.termIndex++) {
+    const made = evaluate(formulas[(place.termIndex - order) % formulas.length], place)
+    if (!same(terms[place.termIndex], made) && !isBlank(terms[place.termIndex] + made)) return null
   }
   const spare = countKnown(terms) - order - numbers.length
   const sides = numbers.map((value) => constant(value))
-  return spare < 0 ? null : chainThrough(terms, shape, sides, spare)
+  return spare < 0 ? null : fitChain(terms, shape, sides, spare)
 }
 
 /** Solves `term = x·last + y·other` from the first two places that settle x and y. */

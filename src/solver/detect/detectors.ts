@@ -2,8 +2,8 @@ import { lastThreeAdded, lastTwoAdded } from '../catalogue/combined'
 import { addDigitSum } from '../catalogue/digits'
 import { minusFirst, plusFirst, ratios } from '../catalogue/hops'
 import { difference, same } from '../numbers/compare'
-import { strandsCost } from '../rules/cost'
-import { chain, constant, type Rule, strandOf, unroll, weave } from '../rules/rule'
+import { getStrandsCost } from '../rules/cost'
+import { chain, constant, type Rule, strandOf, generateTerms, interleaveRules } from '../rules/rule'
 import {
   fitArithmetic,
   fitConstant,
@@ -49,18 +49,18 @@ function fitDualArithmetic(terms: number[]): Rule | null {
   const [odd, even] = [0, 1]
     .map((strand) => strandOf(terms, strand, 2))
     .map((strand) => fitArithmetic(strand) ?? fitConstant(strand))
-  return odd && even && weave([odd, even], strandsCost(2))
+  return odd && even && interleaveRules([odd, even], getStrandsCost(2))
 }
 
 function fitLinearRecurrence(terms: number[]): Rule | null {
   const rule = fitFirstOrder(terms)
-  return rule?.parts.every((side) => Number.isInteger(unroll(side, 1)[0])) ? rule : null
+  return rule?.parts.every((side) => Number.isInteger(generateTerms(side, 1)[0])) ? rule : null
 }
 
 /** Any two gaps or factors differ by a fixed step, so with only two it must be exactly 1. */
 function growing(rule: Rule | null, termCount: number): Rule | null {
   if (rule?.kind !== 'chain') return null
-  const [first, second] = unroll(rule.parts[0], 2)
+  const [first, second] = generateTerms(rule.parts[0], 2)
   if (termCount > 3) return second > first ? rule : null
   return same(difference(second, first), 1) ? { ...rule, spare: 1 } : null
 }

@@ -11,7 +11,7 @@ import {
 import { agrees, countKnown, isBlank, knownFrom } from '../numbers/compare'
 import { isComposite, isPrime, neighbour } from '../numbers/primes'
 import { factorial } from '../rules/moves'
-import { chain, chainThrough, constant, type Rule, unroll } from '../rules/rule'
+import { chain, fitChain, constant, type Rule, generateTerms } from '../rules/rule'
 import type { Shape } from '../rules/shape'
 import { counting, fitShape } from './basics'
 
@@ -26,7 +26,7 @@ export function nearestRoot(value: number, exponent: number): number {
 export function fitPowers(terms: number[], exponent: number, firstBase: number): Rule | null {
   const shift = terms[0] - firstBase ** exponent
   const parts = [counting(firstBase, 1), constant(exponent), constant(shift)]
-  return chainThrough(terms, powerPlus, parts, terms.length - (shift === 0 ? 1 : 2))
+  return fitChain(terms, powerPlus, parts, terms.length - (shift === 0 ? 1 : 2))
 }
 
 export function fitExactPowers(terms: number[], exponent: number): Rule | null {
@@ -37,13 +37,13 @@ export function fitExactPowers(terms: number[], exponent: number): Rule | null {
 export function fitPowersOfTwo(terms: number[]): Rule | null {
   if (terms[0] < 1 || terms[1] !== terms[0] * 2) return null
   const exponents = counting(Math.round(Math.log2(terms[0])), 1)
-  return chainThrough(terms, powerPlus, [constant(2), exponents, constant(0)], terms.length - 1)
+  return fitChain(terms, powerPlus, [constant(2), exponents, constant(0)], terms.length - 1)
 }
 
 export function fitTriangular(terms: number[]): Rule | null {
   const gap = terms[1] - terms[0]
   if (gap < 1 || !Number.isInteger(gap) || terms[0] !== (gap * (gap - 1)) / 2) return null
-  return chainThrough(terms, gaps, [counting(gap, 1)], terms.length - 1)
+  return fitChain(terms, gaps, [counting(gap, 1)], terms.length - 1)
 }
 
 /** The n, from 1 up, whose factorial is nearest. */
@@ -58,7 +58,7 @@ export function fitFactorials(terms: number[]): Rule | null {
   const second = nearestFactorial(terms[1])
   if (factorial.on(second) !== terms[1]) return null
   const parts = [counting(second - 1, 1), constant(0)]
-  return chainThrough(terms, factorialPlus, parts, terms.length - 1)
+  return fitChain(terms, factorialPlus, parts, terms.length - 1)
 }
 
 export function fitFibonacci(terms: number[]): Rule | null {
@@ -95,5 +95,5 @@ export function fitRun(terms: number[], run: Run): Rule | null {
     start = neighbour(run.includes, start, run.stride > 0 ? -1 : 1)
   }
   const rule = chain(run.shape, [start], [], countKnown(terms) - 1)
-  return agrees(terms, unroll(rule, terms.length)) ? rule : null
+  return agrees(terms, generateTerms(rule, terms.length)) ? rule : null
 }

@@ -1,10 +1,10 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import type { Detector, Fit } from '../detect/detectors'
 import { same } from '../numbers/compare'
 import { toFraction } from '../numbers/fractions'
 import type { Notation } from '../numbers/show'
-import { unroll } from '../rules/rule'
+import { generateTerms } from '../rules/rule'
 import type { Term } from '../types'
 import { type Exact, workOut } from './exact'
 import { formulaAt, scopeAt, type Standing, type Working, workThrough } from './working'
@@ -51,7 +51,7 @@ function holdsExactly(working: Working): boolean {
 /** Null when the fit does not stand up to exact sums, or cannot say what was asked. */
 export function answerWith({ rule, detector }: Fit, typed: (Exact | null)[]): Answer | null {
   const standings = typed.map((term): Standing => (term ? 'seen' : 'hidden'))
-  const rough = unroll(rule, typed.length + AHEAD)
+  const rough = generateTerms(rule, typed.length + AHEAD)
   while (Math.abs(rough[standings.length]) < 1e300) standings.push('ahead')
   const asked = typed.includes(null) ? typed.indexOf(null) : typed.length
   if (asked >= standings.length || !Number.isFinite(rough[asked])) return null

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import { toFraction } from '../numbers/fractions'
 import { type Notation, write } from '../numbers/show'

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import { gaps } from '../catalogue/hops'
 import { type Notation, superscript, write } from '../numbers/show'

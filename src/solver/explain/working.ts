@@ -2,7 +2,7 @@ import { plusFirst } from '../catalogue/hops'
 import { toFraction } from '../numbers/fractions'
 import type { Notation } from '../numbers/show'
 import { fixed, type Formula, leavesOf, type Operator, operatorOn, part } from '../rules/formula'
-import { type Chain, interleave, type Rule, strandOf, unroll } from '../rules/rule'
+import { type Chain, interleave, type Rule, strandOf, generateTerms } from '../rules/rule'
 import { type Exact, exact, type Scope, workOut } from './exact'
 import { simplify } from './simplify'
 
@@ -151,7 +151,7 @@ export function workThrough(rule: Rule, { noun, standings, typed, notation }: Br
     return working
   }
 
-  working.values = unroll(rule, order).map(
+  working.values = generateTerms(rule, order).map(
     (seed, i) => typed[i] ?? exact(toFraction(seed), notation),
   )
   if (rule.kind === 'chain') settleFormulas(working, rule)

@@ -1,11 +1,11 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import { TOLERANCE } from './compare'
 
 export type Ratio = { top: number; bottom: number }
 
 /** The simplest fraction within `slack` of a value, by continued fractions, in plain numbers. */
-export function nearestRatio(value: number, slack: number, maxBottom: number): Ratio | null {
+export function findNearestRatio(value: number, slack: number, maxBottom: number): Ratio | null {
   const size = Math.abs(value)
   let rest = size
   let top = 1
@@ -27,8 +27,8 @@ export function nearestRatio(value: number, slack: number, maxBottom: number): R
 }
 
 /** A value in lowest terms, if its denominator is of a size that a series might use. */
-export function lowestTerms(value: number): Ratio | null {
-  return nearestRatio(value, Math.abs(value) * 1e-12, 1e5)
+export function toLowestTerms(value: number): Ratio | null {
+  return findNearestRatio(value, Math.abs(value) * 1e-12, 1e5)
 }
 
 export function commonDivisor(a: number, b: number): number {
@@ -46,14 +46,14 @@ export function hasFiniteDecimal(bottom: bigint): boolean {
 export function toFraction(value: number): Fraction {
   if (Number.isSafeInteger(value)) return new Fraction(value)
   const size = Math.abs(value)
-  const rounded = nearestRatio(value, TOLERANCE * Math.min(1, size), 100)
+  const rounded = findNearestRatio(value, TOLERANCE * Math.min(1, size), 100)
   if (rounded && !hasFiniteDecimal(BigInt(rounded.bottom))) {
     return new Fraction(rounded.top, rounded.bottom)
   }
 
   const [mantissa, exponent] = size.toExponential(14).split('e')
   const digits = mantissa.replace('.', '').replace(/0+$/, '')
-  const ratio = digits.length > 13 && nearestRatio(value, size * 1e-14, Math.sqrt(2e12 / size))
+  const ratio = digits.length > 13 && findNearestRatio(value, size * 1e-14, Math.sqrt(2e12 / size))
   if (ratio) return new Fraction(ratio.top, ratio.bottom)
   const scale = new Fraction(10).pow(Number(exponent) + 1 - digits.length)
   return scale.mul(BigInt(digits)).mul(Math.sign(value))

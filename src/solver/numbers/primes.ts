@@ -27,13 +27,24 @@ function passes(witness: number, n: number): boolean {
   return false
 }
 
+const MAX_CACHE_SIZE = 1000
+const primalityCache = new Map<number, boolean>()
+
+/** Cached, because the search for a wrong term tests the same numbers once for each term. */
+function passesMillerRabin(n: number): boolean {
+  if (primalityCache.size >= MAX_CACHE_SIZE) primalityCache.clear()
+  const result = primalityCache.get(n) ?? WITNESSES.every((witness) => passes(witness, n))
+  primalityCache.set(n, result)
+  return result
+}
+
 export function isPrime(n: number): boolean {
   if (!Number.isInteger(n) || n < 2 || n > LIMIT) return false
   for (let i = 0; i < SMALL_PRIMES.length; i++) {
     if (SMALL_PRIMES[i] ** 2 > n) return true
     if (n % SMALL_PRIMES[i] === 0) return false
   }
-  return WITNESSES.every((witness) => passes(witness, n))
+  return passesMillerRabin(n)
 }
 
 export function isComposite(n: number): boolean {

@@ -1,37 +1,56 @@
 import { difference, isBlank } from '../numbers/compare'
-import { lowestTerms } from '../numbers/fractions'
-import { T } from '../tune'
+import { toLowestTerms } from '../numbers/fractions'
 
-// Every cost is roughly in bits: how much must be written down to rebuild the series.
+// Every cost is a description length, roughly in bits.
 
-function size(value: number): number {
+const TERM_BASE_COST = 1.5
+const NEGATIVE_TERM_COST = 1
+const CONSTANT_BIT_WEIGHT = 1.8
+const CONSTANT_DISCOUNT = 1.5
+const NEGATIVE_CONSTANT_COST = 0.5
+const FRACTION_COST = 0.5
+const IRREGULAR_DECIMAL_COST = 40
+const GAP_ENCODING_COST = 1
+
+function countBits(value: number): number {
   if (value === Math.floor(value)) return Math.log2(1 + Math.abs(value))
-  const ratio = lowestTerms(value)
-  return ratio ? Math.log2(Math.abs(ratio.top) * (1 + ratio.bottom)) + T.frac : 40
+  const ratio = toLowestTerms(value)
+  if (!ratio) return IRREGULAR_DECIMAL_COST
+  return Math.log2(Math.abs(ratio.top) * (1 + ratio.bottom)) + FRACTION_COST
 }
 
-/** A term that is simply written down, such as the one a rule starts from. */
-export function termCost(value: number): number {
-  return T.termBase + size(value) + (value < 0 ? T.termNeg : 0)
+/** The cost of a literal term, such as a rule's seed. */
+export function getTermCost(value: number): number {
+  return TERM_BASE_COST + countBits(value) + (value < 0 ? NEGATIVE_TERM_COST : 0)
 }
 
-/** A rule's own number. Setters choose small ones, so size counts for more than in a term. */
-export function constantCost(value: number): number {
-  return Math.max(0, T.constSlope * size(value) - T.constBase) + (value < 0 ? T.constNeg : 0)
+/** The cost of a rule's constant. Exam setters choose small ones, so magnitude weighs more here. */
+export function getConstantCost(value: number): number {
+  const magnitudeCost = Math.max(0, CONSTANT_BIT_WEIGHT * countBits(value) - CONSTANT_DISCOUNT)
+  return magnitudeCost + (value < 0 ? NEGATIVE_CONSTANT_COST : 0)
 }
 
-/** The cost of having no rule: each known term written down, or its gap where that is shorter. */
-export function listingCost(terms: number[]): number {
-  let cost = 0
-  let last = 0
-  for (const term of terms) {
-    if (isBlank(term)) continue
-    cost += Math.min(termCost(term), T.gapList + termCost(difference(term, last)))
-    last = term
+/** Element `n` is the cost of listing the first `n` terms, each as itself or as a gap if cheaper. */
+export function getPrefixCosts(terms: number[]): number[] {
+  const costs = [0]
+  let total = 0
+  let previous = 0
+  for (let i = 0; i < terms.length; i++) {
+    if (!isBlank(terms[i])) {
+      const gapCost = GAP_ENCODING_COST + getTermCost(difference(terms[i], previous))
+      total += Math.min(getTermCost(terms[i]), gapCost)
+      previous = terms[i]
+    }
+    costs.push(total)
   }
-  return cost
+  return costs
 }
 
-export function strandsCost(count: number): number {
-  return T.strands2 + (count - 2) * T.strands3
+/** The cost of listing every known term, which is the baseline that a rule must beat. */
+export function getListingCost(terms: number[]): number {
+  return getPrefixCosts(terms)[terms.length]
+}
+
+export function getStrandsCost(strandCount: number): number {
+  return 2 * strandCount - 1
 }

@@ -14,7 +14,12 @@ export type Formula =
   | { kind: 'move'; move: Move; of: Formula }
 
 /** Where a formula is worked: for `terms[at]`, with each side series at `partsAt`. */
-export type Place = { terms: number[]; at: number; parts: number[][]; partsAt: number }
+export type EvaluationContext = {
+  terms: number[]
+  termIndex: number
+  parts: number[][]
+  partIndex: number
+}
 
 export const fixed = (value: number): Leaf => ({ kind: 'number', value })
 export const earlier = (back: number): Leaf => ({ kind: 'earlier', value: back })
@@ -50,7 +55,7 @@ export function raise(base: number, exponent: number): number {
   return exponent < 0 ? 1 / power : power
 }
 
-export function operate(left: number, op: Operator, right: number): number {
+export function applyOperator(left: number, op: Operator, right: number): number {
   switch (op) {
     case '+':
       return difference(left, -right)
@@ -69,40 +74,46 @@ export function operate(left: number, op: Operator, right: number): number {
   }
 }
 
-export function evaluate(formula: Formula, place: Place): number {
+export function evaluate(formula: Formula, context: EvaluationContext): number {
   switch (formula.kind) {
     case 'earlier':
-      return place.terms[place.at - formula.value]
+      return context.terms[context.termIndex - formula.value]
     case 'pair':
-      return operate(evaluate(formula.left, place), formula.op, evaluate(formula.right, place))
+      return applyOperator(
+        evaluate(formula.left, context),
+        formula.op,
+        evaluate(formula.right, context),
+      )
     case 'part':
-      return formula.value < place.parts.length ? place.parts[formula.value][place.partsAt] : NaN
+      return formula.value < context.parts.length
+        ? context.parts[formula.value][context.partIndex]
+        : NaN
     case 'number':
       return formula.value
     case 'move':
-      return applyMove(formula.move, evaluate(formula.of, place))
+      return applyMove(formula.move, evaluate(formula.of, context))
   }
 }
 
 /** What the formula's one unknown must be for it to give `result`. Blank if two are unknown. */
-export function solveFor(formula: Formula, result: number, place: Place): number {
+export function solveFor(formula: Formula, result: number, context: EvaluationContext): number {
   if (formula.kind !== 'pair') return formula.kind === 'move' ? NaN : result
-  const left = evaluate(formula.left, place)
+  const left = evaluate(formula.left, context)
   const onLeft = isBlank(left)
-  const other = onLeft ? evaluate(formula.right, place) : left
+  const other = onLeft ? evaluate(formula.right, context) : left
   const unknown = onLeft ? formula.left : formula.right
   switch (formula.op) {
     case '+':
-      return solveFor(unknown, difference(result, other), place)
+      return solveFor(unknown, difference(result, other), context)
     case '×':
-      return solveFor(unknown, result / other, place)
+      return solveFor(unknown, result / other, context)
     case '−':
-      return solveFor(unknown, difference(other, onLeft ? -result : result), place)
+      return solveFor(unknown, difference(other, onLeft ? -result : result), context)
     case '÷':
-      return solveFor(unknown, onLeft ? result * other : other / result, place)
+      return solveFor(unknown, onLeft ? result * other : other / result, context)
     case '^': {
       const rough = onLeft ? result ** (1 / other) : Math.log(result) / Math.log(Math.abs(other))
-      return solveFor(unknown, Math.round(rough), place)
+      return solveFor(unknown, Math.round(rough), context)
     }
     default:
       return NaN

@@ -33,9 +33,28 @@ export function applyMove(move: Move, n: number): number {
   return Number.isSafeInteger(n) && n >= 0 ? move.on(n) : Infinity
 }
 
-function respell(n: number, find: RegExp, change: (...found: string[]) => string): number {
-  const result = Number(String(n).replace(find, change) || Infinity)
-  return Number.isSafeInteger(result) ? result : Infinity
+/** Returns Infinity when `digits` is empty or too long for a safe integer. */
+function parseDigits(digits: string): number {
+  const value = Number(digits)
+  return digits !== '' && Number.isSafeInteger(value) ? value : Infinity
+}
+
+function rotateDigits(n: number, startIndex: number): number {
+  const digits = String(n)
+  return parseDigits(digits.slice(startIndex) + digits.slice(0, startIndex))
+}
+
+/** The look-and-say step: each run of equal digits becomes its length and then its digit. */
+function encodeRuns(n: number): number {
+  const digits = String(n)
+  let encoded = ''
+  let runStart = 0
+  for (let i = 1; i <= digits.length; i++) {
+    if (digits.charAt(i) === digits[runStart]) continue
+    encoded += String(i - runStart) + digits[runStart]
+    runStart = i
+  }
+  return parseDigits(encoded)
 }
 
 export const digitSum: Move = {
@@ -72,14 +91,14 @@ export const reversed: Move = {
 }
 
 export const withoutFirstDigit: Move = {
-  on: (n) => respell(n, /^./, () => ''),
+  on: (n) => parseDigits(String(n).slice(1)),
   words: '# without its first digit',
   symbol: '# without its first digit',
   label: 'cut first',
 }
 
 export const withoutLastDigit: Move = {
-  on: (n) => respell(n, /.$/, () => ''),
+  on: (n) => parseDigits(String(n).slice(0, -1)),
   words: '# without its last digit',
   symbol: '# without its last digit',
   label: 'cut last',
@@ -93,21 +112,21 @@ export const roundedTenth: Move = {
 }
 
 export const firstDigitLast: Move = {
-  on: (n) => respell(n, /(.)(.*)/, (_, first, rest) => rest + first),
+  on: (n) => rotateDigits(n, 1),
   words: '# with its first digit moved to the end',
   symbol: '# with its first digit moved last',
   label: 'rotate',
 }
 
 export const lastDigitFirst: Move = {
-  on: (n) => respell(n, /(.*)(.)/, (_, rest, last) => last + rest),
+  on: (n) => rotateDigits(n, -1),
   words: '# with its last digit moved to the front',
   symbol: '# with its last digit moved first',
   label: 'rotate',
 }
 
 export const readAloud: Move = {
-  on: (n) => respell(n, /(.)\1*/g, (run, digit) => run.length + digit),
+  on: encodeRuns,
   words: '# read aloud, so that "one 2, one 1" is written 1211',
   symbol: '# read aloud',
   label: 'say it',

@@ -1,8 +1,13 @@
 import { agrees, isBlank } from '../numbers/compare'
-import { constantCost, listingCost } from './cost'
-import { evaluate, leavesOf, type Place, solveFor } from './formula'
-import { T } from '../tune'
+import { getConstantCost, getListingCost } from './cost'
+import { evaluate, leavesOf, type EvaluationContext, solveFor } from './formula'
 import type { Shape } from './shape'
+
+/** Added for each side series that is not a constant. */
+const NESTING_COST = 1
+
+/** Replaces the cost of a method that an earlier parallel series has already paid for. */
+const SHARED_METHOD_COST = 1
 
 type Fitted = {
   /** What ranks all rules: see cost.ts. */
@@ -26,38 +31,44 @@ export type Chain = Fitted & { kind: 'chain'; shape: Shape; seeds: number[]; par
 export type Rule = Constant | Free | Strands | Chain
 
 export function constant(value: number, spare = 0): Rule {
-  return { kind: 'constant', cost: constantCost(value), spare, value }
+  return { kind: 'constant', cost: getConstantCost(value), spare, value }
 }
 
 export function free(values: number[]): Rule {
-  return { kind: 'free', cost: listingCost(values), spare: 0, values }
+  return { kind: 'free', cost: getListingCost(values), spare: 0, values }
+}
+
+export function getPartsCost(parts: Rule[]): number {
+  let cost = getJointCost(parts)
+  for (let i = 0; i < parts.length; i++) if (parts[i].kind !== 'constant') cost += NESTING_COST
+  return cost
 }
 
 export function chain(shape: Shape, seeds: number[], parts: Rule[], spare = 0): Chain {
-  let cost = shape.cost + listingCost(seeds) + jointCost(parts)
-  for (let i = 0; i < parts.length; i++) if (parts[i].kind !== 'constant') cost += T.nest
+  const cost = shape.cost + getListingCost(seeds) + getPartsCost(parts)
   return { kind: 'chain', cost, spare, shape, seeds, parts }
 }
 
-function sameMethod(a: Rule, b: Rule): boolean {
+function hasSameMethod(a: Rule, b: Rule): boolean {
   if (a.kind !== 'chain' || b.kind !== 'chain' || a.shape !== b.shape) return false
-  return a.parts.every((side, i) => agrees(unroll(side, 4), unroll(b.parts[i], 4)))
+  return a.parts.every((side, i) => agrees(generateTerms(side, 4), generateTerms(b.parts[i], 4)))
 }
 
 /** Series that stand side by side pay only once for a method that they share, like "add 7". */
-function jointCost(rules: Rule[]): number {
+export function getJointCost(rules: Rule[]): number {
   let cost = 0
   for (let i = 0; i < rules.length; i++) {
     const rule = rules[i]
-    const shares = i > 0 && (sameMethod(rule, rules[0]) || sameMethod(rule, rules[i - 1]))
-    cost += shares && rule.kind === 'chain' ? T.shared + listingCost(rule.seeds) : rule.cost
+    const shares = i > 0 && (hasSameMethod(rule, rules[0]) || hasSameMethod(rule, rules[i - 1]))
+    cost +=
+      shares && rule.kind === 'chain' ? SHARED_METHOD_COST + getListingCost(rule.seeds) : rule.cost
   }
   return cost
 }
 
 /** One strand that nothing checked leaves the whole unconfirmed. */
-export function weave(strands: Rule[], ownCost: number): Rule {
-  const cost = ownCost + jointCost(strands)
+export function interleaveRules(strands: Rule[], ownCost: number): Rule {
+  const cost = ownCost + getJointCost(strands)
   const checked = strands.every((strand) => strand.spare > 0)
   const spare = checked ? strands.reduce((sum, strand) => sum + strand.spare, 0) : 0
   return { kind: 'strands', cost, spare, strands }
@@ -78,12 +89,12 @@ export function interleave<T>(strands: T[][], length: number): T[] {
 }
 
 /** The rule's first terms, in plain numbers. Where it cannot go on, they are not finite. */
-export function unroll(rule: Rule, length: number): number[] {
+export function generateTerms(rule: Rule, length: number): number[] {
   if (rule.kind === 'free') return Array.from({ length }, (_, i) => rule.values[i] ?? NaN)
   if (rule.kind === 'strands') {
     const each = Math.ceil(length / rule.strands.length)
     return interleave(
-      rule.strands.map((strand) => unroll(strand, each)),
+      rule.strands.map((strand) => generateTerms(strand, each)),
       length,
     )
   }
@@ -93,20 +104,20 @@ export function unroll(rule: Rule, length: number): number[] {
     return terms
   }
   const { formulas } = rule.shape
-  const parts = rule.parts.map((side) => unroll(side, length - terms.length))
-  const place: Place = { terms, at: terms.length, parts, partsAt: 0 }
-  for (; place.at < length; place.at++, place.partsAt++) {
-    terms.push(evaluate(formulas[place.partsAt % formulas.length], place))
+  const parts = rule.parts.map((side) => generateTerms(side, length - terms.length))
+  const place: EvaluationContext = { terms, termIndex: terms.length, parts, partIndex: 0 }
+  for (; place.termIndex < length; place.termIndex++, place.partIndex++) {
+    terms.push(evaluate(formulas[place.partIndex % formulas.length], place))
   }
   return terms
 }
 
 export function termAt(rule: Rule, place: number): number {
-  return unroll(rule, place + 1)[place]
+  return generateTerms(rule, place + 1)[place]
 }
 
 /** The chain that makes `terms`, if one does. A blank among its seeds is worked out backwards. */
-export function chainThrough(
+export function fitChain(
   terms: number[],
   shape: Shape,
   sides: Rule[],
@@ -119,15 +130,15 @@ export function chainThrough(
       if (at < order) return null
       const formula = formulas[(at - order) % formulas.length]
       if (!leavesOf(formula, 'earlier').includes(at - seed)) continue
-      const parts = sides.map((side) => unroll(side, at - order + 1))
+      const parts = sides.map((side) => generateTerms(side, at - order + 1))
       filled[seed] = solveFor(formula, filled[at], {
         terms: filled,
-        at,
+        termIndex: at,
         parts,
-        partsAt: at - order,
+        partIndex: at - order,
       })
     }
   }
   const rule = chain(shape, filled.slice(0, order), sides, spare)
-  return agrees(terms, unroll(rule, terms.length)) ? rule : null
+  return agrees(terms, generateTerms(rule, terms.length)) ? rule : null
 }

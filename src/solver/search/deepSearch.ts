@@ -1,28 +1,32 @@
 import { agrees } from '../numbers/compare'
-import { listingCost } from '../rules/cost'
-import { type Rule, unroll } from '../rules/rule'
-import { T } from '../tune'
+import { getPrefixCosts } from '../rules/cost'
+import { generateTerms, type Rule } from '../rules/rule'
+import { SEARCH_WINDOW } from './candidates'
 import { fitCycle } from './directFits'
-import { WINDOW } from './guessSpecial'
-import { findRules } from './search'
+import { findRules, type SearchEffort } from './search'
 
-const EFFORT = 30_000
+const FULL_EFFORT: SearchEffort = { shapeBudget: 11, maxNestedBudget: 6, maxWork: 6000 }
 
-/** The most that a rule may cost: clearly less than listing the terms. */
-export function acceptableCost(terms: number[]): number {
-  return (
-    listingCost(terms) * T.share + (1 - T.share) * listingCost(terms.slice(0, T.head)) - T.margin
-  )
+/** A rule may cost this share of listing the terms after the first, plus `ACCEPTANCE_OFFSET`. */
+const ACCEPTANCE_SHARE = 0.7
+const ACCEPTANCE_OFFSET = 3.5
+
+/** The cost below which a rule is clearly simpler than listing `terms`. */
+export function getMaxAcceptedCost(terms: number[]): number {
+  const prefixCosts = getPrefixCosts(terms)
+  const firstTermCost = prefixCosts[1]
+  const laterTermsCost = prefixCosts[terms.length] - firstTermCost
+  return firstTermCost + ACCEPTANCE_SHARE * laterTermsCost + ACCEPTANCE_OFFSET
 }
 
-/** The cheapest rule under `limit` that makes every known term, then its close rivals. */
-export function deepSearch(terms: number[], limit: number, slack: number): Rule[] {
-  const rules = findRules(terms.slice(0, WINDOW), limit, slack, T.room, { left: EFFORT })
-  if (terms.length <= WINDOW) return rules
+/** Runs `findRules` at full effort on the first `SEARCH_WINDOW` terms, and verifies the rest. */
+export function runDeepSearch(terms: number[], maxCost: number, costSlack: number): Rule[] {
+  const rules = findRules(terms.slice(0, SEARCH_WINDOW), maxCost, costSlack, FULL_EFFORT)
+  if (terms.length <= SEARCH_WINDOW) return rules
 
-  const lasting = rules
-    .filter((rule) => agrees(terms, unroll(rule, terms.length)))
-    .map((rule) => ({ ...rule, spare: rule.spare + terms.length - WINDOW }))
-  const longCycle = lasting.length === 0 && fitCycle(terms)
-  return longCycle ? [longCycle] : lasting
+  const verified = rules
+    .filter((rule) => agrees(terms, generateTerms(rule, terms.length)))
+    .map((rule) => ({ ...rule, spare: rule.spare + terms.length - SEARCH_WINDOW }))
+  const longCycle = verified.length === 0 && fitCycle(terms)
+  return longCycle ? [longCycle] : verified
 }

@@ -1,3 +1,4 @@
+import { lastThreeAdded, lastTwoAdded } from '../catalogue/combined'
 import { digitShapes } from '../catalogue/digits'
 import {
   fitArithmetic,
@@ -9,48 +10,65 @@ import {
   fitShape,
 } from '../detect/basics'
 import { fitRun, RUNS } from '../detect/specialSeries'
-import { type Rule, strandOf, weave } from '../rules/rule'
-import { T } from '../tune'
-import { type Hunt, keep } from './hunt'
+import { interleaveRules, type Rule, strandOf } from '../rules/rule'
+import { addRule, type SearchState } from './searchState'
 
-/** A cycle that comes round twice, or lacks only the last term of its second round. */
+const CYCLE_COST_PER_VALUE = 1.5
+const INCOMPLETE_CYCLE_COST = 2
+
+const MIN_BUDGET_FOR_CYCLE = 2
+const MIN_BUDGET_FOR_RECURRENCE = 4
+
+/** A cycle that occurs twice in `terms`, or lacks only the last term of its second period. */
 export function fitCycle(terms: number[]): Rule | null {
   for (let period = 2; 2 * period - 1 <= terms.length; period++) {
     if (Math.abs(terms[period] - terms[0]) >= 1) continue
     const strands: Rule[] = []
-    for (let strand = 0; strand < period && strands.length === strand; strand++) {
+    for (let strand = 0; strand < period; strand++) {
       const rule = fitConstant(strandOf(terms, strand, period))
-      if (rule) strands.push(rule)
+      if (!rule) break
+      strands.push(rule)
     }
-    if (strands.length === period)
-      return weave(
-        strands,
-        T.cycle + period * T.cycleEach + (2 * period > terms.length ? T.openCycle : 0),
-      )
+    if (strands.length < period) continue
+    const penalty = 2 * period > terms.length ? INCOMPLETE_CYCLE_COST : 0
+    return interleaveRules(strands, period * CYCLE_COST_PER_VALUE + penalty)
   }
   return null
 }
 
-function keepChecked(hunt: Hunt, rule: Rule | null): void {
-  if (rule && rule.spare >= hunt.spare) keep(hunt, rule)
+/** For rules that fit any series which is short enough, so `allowsUnconfirmed` does not apply. */
+function addConfirmedRule(state: SearchState, rule: Rule | null): void {
+  if (rule && rule.spare >= state.limits.minSpare) addRule(state, rule)
 }
 
-/** Tries the rules that need no further search, as far as there is room for them. */
-export function fitDirectly(hunt: Hunt): void {
-  const { terms, known, whole, largest } = hunt.series
-  keepChecked(hunt, fitConstant(terms) ?? fitArithmetic(terms))
-  keepChecked(hunt, fitGeometric(terms))
-  if (hunt.room < 2 || known < 3) return
-  keep(hunt, fitCycle(terms))
-  for (let i = 0; i < RUNS.length && whole; i++) {
-    if (RUNS[i].shape.cost <= hunt.room) keep(hunt, fitRun(terms, RUNS[i]))
+/** Adds the rules that are solved without recursion, as far as the shape budget allows. */
+export function addDirectFits(state: SearchState): void {
+  const { terms, knownCount, allIntegers } = state.stats
+  const { shapeBudget, minSpare } = state.limits
+  addConfirmedRule(state, fitConstant(terms))
+  if (knownCount < 2 + minSpare) return
+  addRule(state, fitArithmetic(terms))
+  addRule(state, fitGeometric(terms))
+  if (shapeBudget < MIN_BUDGET_FOR_CYCLE || knownCount < 3) return
+  addRule(state, fitCycle(terms))
+  for (let i = 0; i < RUNS.length; i++) {
+    if (allIntegers && RUNS[i].shape.cost <= shapeBudget) addRule(state, fitRun(terms, RUNS[i]))
   }
-  if (hunt.room >= 4 && known >= 3 + hunt.spare) keep(hunt, fitFirstOrder(terms))
-  if (hunt.depth > 0) return
+  if (shapeBudget >= MIN_BUDGET_FOR_RECURRENCE && knownCount >= 3 + minSpare) {
+    addRule(state, fitFirstOrder(terms))
+  }
+}
 
-  keepChecked(hunt, fitSecondOrder(terms))
-  // Gaps of gaps find these too, but not across a blank.
-  if (known < terms.length) keepChecked(hunt, fitPolynomial(terms, 2) ?? fitPolynomial(terms, 3))
-  if (whole && (largest > 9 || known > 5))
-    for (const shape of digitShapes) keep(hunt, fitShape(terms, shape))
+/** Adds the non-recursive rules that apply to the typed terms but not to a side series. */
+export function addTopLevelFits(state: SearchState): void {
+  const { terms, knownCount, allIntegers, maxMagnitude } = state.stats
+  addConfirmedRule(state, fitSecondOrder(terms))
+  // The recursive search finds these too, but a blank can hide all their side values.
+  if (knownCount < terms.length) {
+    addConfirmedRule(state, fitPolynomial(terms, 2) ?? fitPolynomial(terms, 3))
+    addConfirmedRule(state, fitShape(terms, lastTwoAdded) ?? fitShape(terms, lastThreeAdded))
+  }
+  if (allIntegers && (maxMagnitude > 9 || knownCount > 5)) {
+    for (const shape of digitShapes) addRule(state, fitShape(terms, shape))
+  }
 }

@@ -1,155 +1,231 @@
 import { groupShapes } from '../catalogue/groups'
 import { countKnown, isBlank } from '../numbers/compare'
-import { listingCost, strandsCost, termCost } from '../rules/cost'
+import { getPrefixCosts, getStrandsCost } from '../rules/cost'
 import { solveFor } from '../rules/formula'
-import { chainThrough, free, type Rule, strandOf, unroll, weave } from '../rules/rule'
-import type { Shape } from '../rules/shape'
-import { T } from '../tune'
-import { fitDirectly } from './directFits'
-import { type Bounds, type Effort, type Hunt, keep } from './hunt'
-import { GUESSERS, SPLITTERS } from './repertoire'
-import { sideSeries } from './sideSeries'
-import { type Guess, type Split, survey } from './survey'
+import {
+  fitChain,
+  free,
+  generateTerms,
+  getJointCost,
+  interleaveRules,
+  type Rule,
+  strandOf,
+} from '../rules/rule'
+import { createGuess, type Guess, type Split } from './candidates'
+import { addDirectFits, addTopLevelFits } from './directFits'
+import { GUESS_GENERATORS, HOP_GUESSES, SPLIT_GENERATORS } from './generators'
+import { addRule, type SearchLimits, type SearchState, spendWork } from './searchState'
+import { getSeriesStats } from './seriesStats'
+import { solveSideSeries } from './sideSeries'
 
-function tryGuess(hunt: Hunt, guess: Guess, room: number): void {
-  const { shape, guides } = guess
-  const { terms, known } = hunt.series
-  if (room < 0 || known - shape.order < 2) return
-  let limit = hunt.limit - shape.cost
-  for (let i = 0; i < guides.length; i++) limit -= guides[i].cost
-  limit -= listingCost(terms.slice(0, shape.order))
-  const values = limit > 0 && sideSeries(hunt.series, guess)
+/** The shape budget used by stepping from a series to its side series. */
+const NESTING_BUDGET = 2
+
+/** With a smaller shape budget or cost limit, only rules that need no recursion are tried. */
+const MIN_COMPOSITE_BUDGET = 3
+const MIN_COMPOSITE_COST = 8
+
+/** A side series may cost this much more to list than the terms that it replaces. */
+const LISTING_COST_TOLERANCE = 3
+
+/** A side series' rule may cost this much more than listing its values. */
+const SIDE_COST_TOLERANCE = 2
+
+/** Around a blank the cheapest side rule may not fit the terms, so costlier ones are kept too. */
+const BLANK_COST_SLACK = 8
+
+const UNCONFIRMED_STRAND_COST = 3
+const GROUPING_COST = 2
+
+const GROUP_GUESSES = groupShapes.map((shape) => createGuess(shape))
+
+function tryGuess(state: SearchState, guess: Guess, prefixCosts: number[], budget: number): void {
+  const { stats, limits } = state
+  const { shape, fixedParts } = guess
+  const seedCost = prefixCosts[shape.order]
+  const maxCost = limits.maxCost - guess.cost - seedCost
+  if (shape.cost > budget || stats.knownCount - shape.order < 2 || maxCost <= 0) return
+  if (!spendWork(limits, 1)) return
+  const values = solveSideSeries(stats, guess)
   if (!values) return
 
-  // A blank hides several side values, and the terms around it can still check the rule. Until
-  // they have, the cheapest side rule may be the wrong one.
-  const hidden = known - shape.order - countKnown(values)
-  const sides = search(values, {
-    limit,
-    slack: hidden > 0 ? T.holeSlack : 0,
-    room: hunt.depth === 0 ? Math.min(T.inner, room + T.innerBonus) : room,
-    depth: hunt.depth + 1,
-    spare: hidden > 0 ? 0 : hunt.spare,
-    lenient: hunt.depth === 0 && shape.order === 1 && guides.length === 0,
-    effort: hunt.effort,
+  // One blank term hides several side values, and the terms around it can still confirm the rule.
+  const hiddenCount = stats.knownCount - shape.order - countKnown(values)
+  const sideRules = searchSeries(values, {
+    maxCost,
+    costSlack: hiddenCount > 0 ? BLANK_COST_SLACK : 0,
+    maxListingCost: prefixCosts[stats.terms.length] - seedCost + LISTING_COST_TOLERANCE,
+    shapeBudget: Math.min(limits.shared.maxNestedBudget, budget - shape.cost - NESTING_BUDGET),
+    isTopLevel: false,
+    minSpare: hiddenCount > 0 ? 0 : limits.minSpare,
+    allowsUnconfirmed: limits.isTopLevel && shape.order === 1 && fixedParts.length === 0,
+    shared: limits.shared,
   })
-  for (let i = 0; i < sides.length; i++) {
-    const spare = Math.max(0, sides[i].spare + hidden - Math.min(1, guides.length))
-    if (spare < hunt.spare && hunt.depth > 0) continue
-    keep(hunt, chainThrough(terms, shape, guides.concat(sides[i]), spare))
+  for (let i = 0; i < sideRules.length; i++) {
+    const spare = Math.max(0, sideRules[i].spare + hiddenCount - Math.min(1, fixedParts.length))
+    if (spare < limits.minSpare && !limits.isTopLevel) continue
+    addRule(state, fitChain(stats.terms, shape, fixedParts.concat(sideRules[i]), spare))
   }
 }
 
-/** The cheapest rule for each of several series, or null if one has none within the limit. */
-function ruleForEach(hunt: Hunt, sides: number[][], ownCost: number, room: number): Rule[] | null {
-  const { depth, effort } = hunt
+/** Applies the method of a confirmed rule in `earlierRules` to `side`, with its own seeds. */
+function fitSharedMethod(side: number[], earlierRules: Rule[]): Rule | null {
+  for (const earlier of earlierRules) {
+    if (earlier.kind !== 'chain' || earlier.spare === 0) continue
+    const spare = countKnown(side) - earlier.shape.order
+    const rule = spare > 0 && fitChain(side, earlier.shape, earlier.parts, spare)
+    if (rule) return rule
+  }
+  return null
+}
+
+/** A rule for each of `sides`, or null if one of them has none within the limits. */
+function findRuleForEach(
+  { limits }: SearchState,
+  sides: number[][],
+  outerCost: number,
+  shapeBudget: number,
+): Rule[] | null {
+  const allowsShortSide = limits.allowsUnconfirmed || limits.minSpare === 0
   const rules: Rule[] = []
-  let limit = hunt.limit - ownCost
-  for (let i = 0; i < sides.length; i++) {
-    const spare = countKnown(sides[i]) <= 2 && (hunt.lenient || hunt.spare === 0) ? 0 : 1
-    const bounds = {
-      limit,
-      slack: 0,
-      room: Math.min(T.innerS, room),
-      depth: depth + 1,
-      spare,
-      lenient: false,
-      effort,
-    }
-    const rule = search(sides[i], bounds)[0]
+  for (const side of sides) {
+    const rule =
+      fitSharedMethod(side, rules) ??
+      searchSeries(side, {
+        maxCost: limits.maxCost - outerCost - getJointCost(rules),
+        costSlack: 0,
+        maxListingCost: Infinity,
+        shapeBudget: Math.min(limits.shared.maxNestedBudget, shapeBudget),
+        isTopLevel: false,
+        minSpare: allowsShortSide && countKnown(side) <= 2 ? 0 : 1,
+        allowsUnconfirmed: false,
+        shared: limits.shared,
+      })[0]
     if (!rule) return null
     rules.push(rule)
-    if (i === 0) limit -= rule.cost - T.shareRoom
   }
-  return rules.some((rule) => rule.spare >= hunt.spare) ? rules : null
+  return rules.some((rule) => rule.spare >= limits.minSpare) ? rules : null
 }
 
-function trySplit(hunt: Hunt, { shape, sides }: Split, room: number): void {
-  const rules = room >= 0 && ruleForEach(hunt, sides, shape.cost, room)
+function trySplit(state: SearchState, { shape, sides }: Split, budget: number): void {
+  if (shape.cost > budget) return
+  const rules = findRuleForEach(state, sides, shape.cost, budget - shape.cost)
   if (!rules) return
   const spare = Math.min(...rules.map((rule) => rule.spare))
-  keep(hunt, chainThrough(hunt.series.terms, shape, rules, spare))
+  addRule(state, fitChain(state.stats.terms, shape, rules, spare))
 }
 
-function tryStrands(hunt: Hunt, count: number): void {
-  const { terms } = hunt.series
-  const cost = strandsCost(count)
-  if (cost > hunt.room || terms.length < (hunt.lenient ? 2 * count - 1 : 2 * count + 1)) return
+function tryStrands(state: SearchState, strandCount: number): void {
+  const { terms } = state.stats
+  const { shapeBudget, allowsUnconfirmed } = state.limits
+  const cost = getStrandsCost(strandCount)
+  const minTermCount = 2 * strandCount + (allowsUnconfirmed ? -1 : 1)
+  if (cost > shapeBudget || terms.length < minTermCount) return
   const strands: number[][] = []
-  for (let strand = 0; strand < count; strand++) strands.push(strandOf(terms, strand, count))
-  const rules = ruleForEach(hunt, strands, cost, hunt.room - cost)
+  for (let i = 0; i < strandCount; i++) strands.push(strandOf(terms, i, strandCount))
+  const rules = findRuleForEach(state, strands, cost, shapeBudget - cost)
   if (!rules) return
-  const unchecked = rules.filter((rule) => rule.spare === 0).length
-  keep(hunt, weave(rules, cost + unchecked * T.unchecked))
+  const unconfirmedCount = rules.filter((rule) => rule.spare === 0).length
+  addRule(state, interleaveRules(rules, cost + unconfirmedCount * UNCONFIRMED_STRAND_COST))
 }
 
-/** The link inside each group must follow a rule. The terms that open the groups need not. */
-function tryGroups(hunt: Hunt, shape: Shape): void {
-  const size = shape.formulas.length
-  const { terms } = hunt.series
-  const values =
-    terms.length >= 2 * size + T.groupMin && sideSeries(hunt.series, { shape, guides: [] })
+/** The side value in each group's last formula must follow a rule. The other members need not. */
+function tryGroups(state: SearchState, guess: Guess): void {
+  const { shape } = guess
+  const { terms } = state.stats
+  const groupSize = shape.formulas.length
+  if (terms.length < 2 * groupSize + 2 || !spendWork(state.limits, terms.length)) return
+  const values = solveSideSeries(state.stats, guess)
   if (!values) return
-  const limit = hunt.limit - shape.cost
-  const bounds = {
-    limit,
-    slack: 0,
-    room: 3,
-    depth: 2,
-    spare: 1,
-    lenient: false,
-    effort: hunt.effort,
-  }
-  const link = search(strandOf(values, size - 1, size), bounds)[0]
+  const findMemberRule = (series: number[], memberIndex: number): Rule | undefined =>
+    searchSeries(strandOf(series, memberIndex, groupSize), {
+      maxCost: state.limits.maxCost - shape.cost,
+      costSlack: 0,
+      maxListingCost: Infinity,
+      shapeBudget: MIN_COMPOSITE_BUDGET,
+      isTopLevel: false,
+      minSpare: 1,
+      allowsUnconfirmed: false,
+      shared: state.limits.shared,
+    })[0]
+  const link = findMemberRule(values, groupSize - 1)
   if (!link) return
 
-  const links = [unroll(link, terms.length)]
+  const parts = [generateTerms(link, terms.length)]
   const filled = terms.map((term, i) => {
     if (!isBlank(term)) return term
-    const group = Math.floor(i / size)
-    const place = { terms, at: (group + 1) * size - 1, parts: links, partsAt: group }
-    return solveFor(shape.formulas[size - 1], terms[place.at], place)
+    const groupIndex = Math.floor(i / groupSize)
+    const termIndex = (groupIndex + 1) * groupSize - 1
+    const context = { terms, termIndex, parts, partIndex: groupIndex }
+    return solveFor(shape.formulas[groupSize - 1], terms[termIndex], context)
   })
-  const openers = shape.formulas.slice(1).map((_, member) => {
-    return search(strandOf(terms, member, size), bounds)[0] ?? free(strandOf(filled, member, size))
-  })
-  keep(hunt, chainThrough(terms, shape, [weave([...openers, link], T.group)], link.spare))
+  const members = shape.formulas
+    .slice(1)
+    .map((_, i) => findMemberRule(terms, i) ?? free(strandOf(filled, i, groupSize)))
+  const side = interleaveRules([...members, link], GROUPING_COST)
+  addRule(state, fitChain(terms, shape, [side], link.spare))
 }
 
-function search(terms: number[], bounds: Bounds): Rule[] {
-  const { limit, slack, room, depth, spare, lenient, effort } = bounds
-  effort.left -= terms.length
-  if (effort.left < 0 || limit <= 0) return []
-  const series = survey(terms)
-  const hunt: Hunt = { limit, slack, room, depth, spare, lenient, effort, series, found: [] }
+function addCompositeFits(state: SearchState): void {
+  const { stats, limits } = state
+  const { shapeBudget, isTopLevel } = limits
+  const prefixCosts = getPrefixCosts(stats.terms)
+  const listingCost = prefixCosts[stats.terms.length]
+  if (listingCost > limits.maxListingCost) return
+  if (!isTopLevel) limits.maxCost = Math.min(limits.maxCost, listingCost + SIDE_COST_TOLERANCE)
 
-  fitDirectly(hunt)
-  if (series.known < 3 || room < 1 || depth >= T.depth) return hunt.found
-  // A side series must earn its own rule, however much the rest of the rule saves.
-  if (depth > 0) hunt.limit = Math.min(hunt.limit, listingCost(terms) + T.allow)
-  if (hunt.limit < 4) return hunt.found
-
-  for (const { uses, propose } of GUESSERS) {
-    if (uses >= room) continue
-    for (const guess of propose(series)) tryGuess(hunt, guess, room - uses - guess.shape.cost)
+  // Common kinds go first, so that they are tried even if the work runs out.
+  for (const guess of HOP_GUESSES) tryGuess(state, guess, prefixCosts, shapeBudget)
+  tryStrands(state, 2)
+  tryStrands(state, 3)
+  for (const { minBudget, extraBudget, generate } of GUESS_GENERATORS) {
+    if (minBudget > shapeBudget || !spendWork(limits, stats.terms.length)) continue
+    const guesses = generate(stats)
+    for (let i = 0; i < guesses.length; i++) {
+      tryGuess(state, guesses[i], prefixCosts, shapeBudget - extraBudget)
+    }
   }
-  tryStrands(hunt, 2)
-  tryStrands(hunt, 3)
-  if (depth === 0) for (const shape of groupShapes) tryGroups(hunt, shape)
-  for (const { uses, propose } of SPLITTERS) {
-    if (uses >= room) continue
-    for (const split of propose(series)) trySplit(hunt, split, room - uses - split.shape.cost)
+  if (isTopLevel) for (const guess of GROUP_GUESSES) tryGroups(state, guess)
+  for (const { minBudget, extraBudget, generate } of SPLIT_GENERATORS) {
+    if (minBudget > shapeBudget || !spendWork(limits, stats.terms.length)) continue
+    for (const split of generate(stats)) trySplit(state, split, shapeBudget - extraBudget)
   }
-  return hunt.found
 }
 
-/** Rules under `limit` that make the terms, cheapest first. Blanks are NaN. */
+function searchSeries(terms: number[], limits: SearchLimits): Rule[] {
+  if (limits.maxCost <= 0 || !spendWork(limits, terms.length)) return []
+  const state: SearchState = { limits, stats: getSeriesStats(terms), rules: [] }
+  addDirectFits(state)
+  const canRecurse =
+    state.stats.knownCount >= 3 &&
+    limits.shapeBudget >= MIN_COMPOSITE_BUDGET &&
+    limits.maxCost >= MIN_COMPOSITE_COST
+  if (canRecurse && limits.isTopLevel) addTopLevelFits(state)
+  if (canRecurse) addCompositeFits(state)
+  return state.rules
+}
+
+/** How much a search may try. See `SearchLimits` for the meaning of each budget. */
+export type SearchEffort = { shapeBudget: number; maxNestedBudget: number; maxWork: number }
+
+/**
+ * The cheapest rule under `maxCost` that produces `terms`, then those within `costSlack` of it.
+ * A blank term is NaN.
+ */
 export function findRules(
   terms: number[],
-  limit: number,
-  slack: number,
-  room: number,
-  effort: Effort,
+  maxCost: number,
+  costSlack: number,
+  { shapeBudget, maxNestedBudget, maxWork }: SearchEffort,
 ): Rule[] {
-  return search(terms, { limit, slack, room, depth: 0, spare: 1, lenient: true, effort })
+  return searchSeries(terms, {
+    maxCost,
+    costSlack,
+    maxListingCost: Infinity,
+    shapeBudget,
+    isTopLevel: true,
+    minSpare: 1,
+    allowsUnconfirmed: true,
+    shared: { remainingWork: maxWork, maxNestedBudget },
+  })
 }

@@ -1,32 +1,48 @@
 import { divisors, ratios } from '../catalogue/hops'
-import { isBlank } from '../numbers/compare'
-import { type Place, solveFor } from '../rules/formula'
-import { unroll } from '../rules/rule'
-import { T } from '../tune'
-import type { Guess, Survey } from './survey'
+import { solveFor } from '../rules/formula'
+import type { Shape } from '../rules/shape'
+import type { Guess } from './candidates'
+import type { SeriesStats } from './seriesStats'
 
-/** Divisible by every number up to 12, so it clears the denominator of any simple ratio. */
-const SIMPLE_RATIOS = 27720
+/** The least common multiple of 1 to 12, which clears the denominator of any simple ratio. */
+const RATIO_DENOMINATOR = 27720
+
+/** Other side series of integer terms may hold halves at most. */
+const DEFAULT_DENOMINATOR = 2
+
+/** A remainder may be this large, plus this share of the largest term. */
+const REMAINDER_BASE = 6
+const REMAINDER_SHARE = 0.4
+
+/** A remainder must be clearly smaller than the terms. Gaps, ratios and the like are exempt. */
+function getMaxSideMagnitude({ idea, formulas }: Shape, maxMagnitude: number): number {
+  return idea.measure || formulas.length > 1
+    ? 1e15
+    : REMAINDER_BASE + REMAINDER_SHARE * maxMagnitude
+}
 
 /**
- * The values that a guess's last side series must take to make the terms. Null when they are too
- * large or untidy to be simpler than the terms themselves, which is where most guesses end.
+ * The values that the last side series of `guess` must take to produce the terms. Returns null when
+ * a value is too large or has an unusual denominator, which rejects most guesses in one step.
  */
-export function sideSeries(series: Survey, { shape, guides }: Guess): number[] | null {
-  const { terms, whole, largest } = series
+export function solveSideSeries(stats: SeriesStats, guess: Guess): number[] | null {
+  const { terms, allIntegers, maxMagnitude } = stats
+  const { shape, fixedValues } = guess
   const { formulas, order } = shape
-  const count = terms.length - order
-  const ceiling = shape.idea.measure || formulas.length > 1 ? 1e15 : T.floor + largest * T.shrink
-  const grain = shape === ratios || shape === divisors ? SIMPLE_RATIOS : 2
-  const parts = guides.map((guide) => unroll(guide, count))
-  const place: Place = { terms, at: terms.length - 1, parts, partsAt: count - 1 }
+  const maxSideMagnitude = getMaxSideMagnitude(shape, maxMagnitude)
+  const isRatio = shape === ratios || shape === divisors
+  const denominator = isRatio ? RATIO_DENOMINATOR : DEFAULT_DENOMINATOR
+  const checksDenominator = allIntegers || guess.solvesFactor
+
+  // The last terms are usually the largest, so they reject a wrong guess soonest.
   const values: number[] = []
-  for (; place.at >= order; place.at--, place.partsAt--) {
-    const value = solveFor(formulas[place.partsAt % formulas.length], terms[place.at], place)
-    if (Math.abs(value) > ceiling) return null
-    if (whole && !isBlank(value) && Math.abs(value * grain - Math.round(value * grain)) > 1e-6) {
-      return null
-    }
+  for (let termIndex = terms.length - 1; termIndex >= order; termIndex--) {
+    const partIndex = termIndex - order
+    const context = { terms, termIndex, parts: fixedValues, partIndex }
+    const value = solveFor(formulas[partIndex % formulas.length], terms[termIndex], context)
+    const scaled = value * denominator
+    if (Math.abs(value) > maxSideMagnitude) return null
+    if (checksDenominator && Math.abs(scaled - Math.round(scaled)) > 1e-6) return null
     values.push(value)
   }
   return values.reverse()

@@ -1,38 +1,73 @@
-import { aroundAnyPoint, aroundThePoint, sideBySide } from '../catalogue/digits'
-import { difference, isBlank } from '../numbers/compare'
-import type { Split, Survey } from './survey'
+import { aroundAnyPoint, aroundThePoint, reversedTerms, sideBySide } from '../catalogue/digits'
+import { agrees, difference, isBlank } from '../numbers/compare'
+import { raise } from '../rules/formula'
+import { applyMove, reversed } from '../rules/moves'
+import type { Split } from './candidates'
+import type { SeriesStats } from './seriesStats'
 
-/** After the first one or two digits, or before the last one or two. */
-const CUTS = [1, 2, -1, -2]
+/** Returns how many of a term's `digitCount` digits belong to its suffix. */
+type SuffixLength = (digitCount: number) => number
 
-function splitAtPoint(terms: number[]): Split[] {
-  const wholes = terms.map(Math.floor)
-  for (let places = 1; places <= aroundThePoint.length; places++) {
-    const scale = 10 ** places
-    const rests = terms.map((term, i) => difference(term * scale, wholes[i] * scale))
-    if (rests.every((rest) => isBlank(rest) || Number.isInteger(rest))) {
-      const written = rests.map((rest) => Number(String(rest).replace(/0+$/, '')))
+const SUFFIX_LENGTHS: SuffixLength[] = [
+  (digitCount) => digitCount - 1,
+  (digitCount) => digitCount - 2,
+  () => 1,
+  () => 2,
+  (digitCount) => Math.floor(digitCount / 2),
+  (digitCount) => Math.ceil(digitCount / 2),
+]
+
+function stripTrailingZeros(value: number): number {
+  return value > 0 && value % 10 === 0 ? stripTrailingZeros(value / 10) : value
+}
+
+/** Splits non-negative decimals of up to four places into integer and fractional parts. */
+export function splitDecimals({ terms, allIntegers }: SeriesStats): Split[] {
+  if (allIntegers || terms.some((term) => term < 0)) return []
+  const integers = terms.map(Math.floor)
+  for (let decimalPlaces = 1; decimalPlaces <= aroundThePoint.length; decimalPlaces++) {
+    const scale = raise(10, decimalPlaces)
+    const decimals = terms.map((term, i) => difference(term * scale, integers[i] * scale))
+    if (decimals.every((value) => isBlank(value) || Number.isInteger(value))) {
       return [
-        { shape: aroundThePoint[places - 1], sides: [wholes, rests] },
-        { shape: aroundAnyPoint, sides: [wholes, written] },
+        { shape: aroundThePoint[decimalPlaces - 1], sides: [integers, decimals] },
+        { shape: aroundAnyPoint, sides: [integers, decimals.map(stripTrailingZeros)] },
       ]
     }
   }
   return []
 }
 
-export function splitDigits({ terms, whole, largest }: Survey): Split[] {
-  if (terms.some((term) => term < (whole ? 10 : 0))) return []
-  if (!whole) return splitAtPoint(terms)
-  if (largest < 100) return []
-
-  const splits = new Map<string, Split>()
-  for (const cut of CUTS) {
-    const fronts = terms.map((term) => (isBlank(term) ? NaN : Number(String(term).slice(0, cut))))
-    const backs = terms.map((term) => (isBlank(term) ? NaN : Number(String(term).slice(cut))))
-    if (terms.every((term, i) => isBlank(term) || `${fronts[i]}${backs[i]}` === String(term))) {
-      splits.set(fronts.join(), { shape: sideBySide, sides: [fronts, backs] })
-    }
+/** Returns null if a prefix or suffix would be empty, or a suffix would have a leading zero. */
+function splitAtSuffix(terms: number[], getSuffixLength: SuffixLength): Split | null {
+  const prefixes: number[] = []
+  const suffixes: number[] = []
+  for (const term of terms) {
+    const scale = raise(10, getSuffixLength(String(term).length))
+    const prefix = Math.floor(term / scale)
+    const suffix = term - prefix * scale
+    const hasLeadingZero = scale > 10 && suffix < scale / 10
+    if (prefix === 0 || prefix === term || hasLeadingZero) return null
+    prefixes.push(prefix)
+    suffixes.push(suffix)
   }
-  return Array.from(splits.values())
+  return { shape: sideBySide, sides: [prefixes, suffixes] }
+}
+
+/** Every distinct way to read the terms as two concatenated numbers. */
+export function splitDigits({ terms, allIntegers, maxMagnitude }: SeriesStats): Split[] {
+  if (!allIntegers || maxMagnitude < 100 || terms.some((term) => term < 10)) return []
+  const splits: Split[] = []
+  for (const getSuffixLength of SUFFIX_LENGTHS) {
+    const split = splitAtSuffix(terms, getSuffixLength)
+    if (split && !splits.some(({ sides }) => agrees(sides[0], split.sides[0]))) splits.push(split)
+  }
+  return splits
+}
+
+/** The terms with their digits reversed. A trailing zero would be lost, so it rules this out. */
+export function splitReversed({ terms, allIntegers, maxMagnitude }: SeriesStats): Split[] {
+  const isReversible = allIntegers && !terms.some((term) => term < 0 || term % 10 === 0)
+  if (!isReversible || maxMagnitude < 10) return []
+  return [{ shape: reversedTerms, sides: [terms.map((term) => applyMove(reversed, term))] }]
 }

@@ -1,65 +1,70 @@
 import { fractionParts } from '../catalogue/special'
-import { isBlank } from '../numbers/compare'
-import { commonDivisor, lowestTerms } from '../numbers/fractions'
-import { COMMON_FACTORS, divideEvenly } from './guessSpecial'
-import type { Split, Survey } from './survey'
+import { agrees, isBlank } from '../numbers/compare'
+import { commonDivisor, toLowestTerms } from '../numbers/fractions'
+import { raise } from '../rules/formula'
+import type { Split } from './candidates'
+import { areDivisible, COMMON_FACTORS } from './guessFactors'
+import { getSeriesStats, type SeriesStats } from './seriesStats'
 
-/** Each number raised to its smallest multiple that keeps the row growing. */
-function growingMultiples(row: number[]): number[] {
-  let last = 0
+/** Replaces each value with its smallest multiple that keeps `row` strictly increasing. */
+function getIncreasingMultiples(row: number[]): number[] {
+  let previous = 0
   return row.map((value) => {
     if (!value) return value
-    last = value * (Math.floor(last / value) + 1)
-    return last
+    previous = value * (Math.floor(previous / value) + 1)
+    return previous
   })
 }
 
-function commonMultiple(row: number[]): number {
-  return row.reduce((all, value) => (value ? (all / commonDivisor(all, value)) * value : all), 1)
+function getLeastCommonMultiple(row: number[]): number {
+  return row.reduce((lcm, value) => (value ? (lcm / commonDivisor(lcm, value)) * value : lcm), 1)
 }
 
-/** What a row of numerators or denominators may have been before the fractions were cancelled. */
-function uncancelled(row: number[]): number[][] {
-  const common = commonMultiple(row)
-  const rows = [
-    row,
-    growingMultiples(row),
-    row.map(() => common),
-    ...COMMON_FACTORS.map((factor) => factor.values),
-  ]
-  // Two fractions that were not cancelled fix a steady row.
-  for (let to = 1; to < row.length; to++) {
-    for (let from = Math.max(0, to - 3); from < to; from++) {
-      const step = (row[to] - row[from]) / (to - from)
-      if (Number.isInteger(step)) rows.push(row.map((_, i) => row[to] + step * (i - to)))
-    }
-    for (const ratio of [2, 3]) rows.push(row.map((_, i) => (row[to] * ratio ** i) / ratio ** to))
-  }
-  return rows.filter(
-    (wider) => divideEvenly(wider, row) && row.every((value, i) => !value || wider[i] > 0),
+/** Arithmetic, geometric and common series that pass through the largest value of `row`. */
+function listRowsThroughPeak(row: number[]): number[][] {
+  const { peakIndex } = getSeriesStats(row)
+  const peak = row[peakIndex]
+  const rows = [2, 3].map((ratio) =>
+    row.map((_, i) => (peak * raise(ratio, i)) / raise(ratio, peakIndex)),
   )
+  for (let index = 0; index < row.length; index++) {
+    const step = (peak - row[index]) / (peakIndex - index)
+    if (Number.isInteger(step)) rows.push(row.map((_, i) => peak + step * (i - peakIndex)))
+  }
+  for (const { values } of COMMON_FACTORS) if (values[peakIndex] === peak) rows.push(values)
+  return rows
 }
 
-export function splitFractions({ terms, whole }: Survey): Split[] {
-  if (whole) return []
-  const tops: number[] = []
-  const bottoms: number[] = []
+/** What `row`, the numerators or the denominators, may have been before the fractions were reduced. */
+function guessUnreducedRows(row: number[]): number[][] {
+  const lcm = getLeastCommonMultiple(row)
+  return [row, getIncreasingMultiples(row), row.map(() => lcm)]
+    .concat(listRowsThroughPeak(row))
+    .filter((guess) => areDivisible(guess, row) && row.every((value, i) => !value || guess[i] > 0))
+}
+
+/** Every distinct pair of numerator and denominator series that the terms may have been reduced from. */
+export function splitFractions({ terms, allIntegers }: SeriesStats): Split[] {
+  if (allIntegers) return []
+  const numerators: number[] = []
+  const denominators: number[] = []
   for (const term of terms) {
-    const ratio = isBlank(term) ? { top: NaN, bottom: NaN } : lowestTerms(term)
+    const ratio = isBlank(term) ? { top: NaN, bottom: NaN } : toLowestTerms(term)
     if (!ratio) return []
-    tops.push(ratio.top)
+    numerators.push(ratio.top)
     // Zero can have any denominator.
-    bottoms.push(term === 0 ? NaN : ratio.bottom)
+    denominators.push(term === 0 ? NaN : ratio.bottom)
   }
 
-  const splits = new Map<string, Split>()
-  for (const row of [bottoms, tops.map(Math.abs)]) {
-    for (const wider of uncancelled(row)) {
-      const sides = [tops, bottoms].map((side) =>
-        side.map((value, i) => (value === 0 ? 0 : (value * wider[i]) / row[i])),
+  const splits: Split[] = []
+  for (const row of [denominators, numerators.map(Math.abs)]) {
+    for (const unreduced of guessUnreducedRows(row)) {
+      const sides = [numerators, denominators].map((side) =>
+        side.map((value, i) => (value === 0 ? 0 : (value * unreduced[i]) / row[i])),
       )
-      splits.set(sides[1].join(), { shape: fractionParts, sides })
+      const isDuplicate = splits.some((split) => agrees(sides[1], split.sides[1]))
+      if (!isDuplicate) splits.push({ shape: fractionParts, sides })
     }
   }
-  return Array.from(splits.values())
+  return splits
 }
