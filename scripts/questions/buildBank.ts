@@ -43,7 +43,8 @@ function draft(recipe: Recipe, difficulty: Difficulty, used: Set<string>): Draft
       answer: series[blankIndex],
     }
     const isCopied = recipe.kind !== 'cycle' && puzzle.terms.includes(puzzle.answer)
-    if (used.has(series.join()) || isCopied) continue
+    // Hints use the word "one", and an answer of 0 leaves too few plausible wrong options.
+    if (used.has(series.join()) || isCopied || Math.abs(puzzle.answer) < 2) continue
     const pattern = lessonOn(seriesText(puzzle))?.pattern
     if (pattern?.id !== recipe.kind || unfairness(puzzle)) continue
     used.add(series.join())

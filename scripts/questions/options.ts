@@ -3,7 +3,8 @@ import { lessonOn, type Slip } from '../../src/solver'
 import { acceptedAnswers, type Puzzle } from './fairness'
 import { luck, TRICKS } from './tricks'
 
-const NUMERIC_SHARE = 1 / 3
+/** Below a third, because questions with fewer than three usable slips are numeric too. */
+const NUMERIC_SHARE = 0.28
 const PASSES = 6
 
 /** A miscount teaches less than a slip of method, so it is used only where balance needs it. */

@@ -1,5 +1,5 @@
 import type { Question } from '../questions/question'
-import { type Drawing, type Hop, lessonOn, type Tile } from '../solver'
+import { type Drawing, lessonOn, type Tile } from '../solver'
 import { same } from '../solver/numbers/compare'
 import { showNumber } from '../solver/numbers/show'
 
@@ -53,19 +53,24 @@ export function seriesText(series: Series): string {
 }
 
 /** The first few hops or captions that neither touch the blank nor happen to show its value. */
-function firstMarks({ tiles, hops }: Drawing, blank: number, answer: number): Drawing | null {
-  const isFair = (hop: Hop): boolean => !hop.predicted && !mentions(hop.label, answer)
-  const own = hops.filter((hop) => hop.strand === tiles[blank].strand)
-  const row = Math.min(...(own.length > 0 ? own : hops).map((hop) => hop.row))
-  const shownHops = hops.filter((hop) => hop.row === row && isFair(hop)).slice(0, HINTED_MARKS)
+function drawHint({ tiles, hops }: Drawing, blankIndex: number, answer: number): Drawing | null {
+  const blank = tiles[blankIndex]
+  const strandHops = hops.filter((hop) => hop.strand === blank.strand)
+  // The hops of a cycle belong to its repetitions, so the blank's own may have none.
+  const relevantHops = strandHops.length > 0 || blank.caption ? strandHops : hops
+  const lowestRow = Math.min(...relevantHops.map((hop) => hop.row))
+  const shownHops = hops
+    .filter((hop) => hop.row === lowestRow && !hop.predicted && !mentions(hop.label, answer))
+    .slice(0, HINTED_MARKS)
   const captioned = tiles
-    .filter(({ caption }, at) => at < blank && caption && !mentions(caption, answer))
+    .slice(0, blankIndex)
+    .filter(({ caption }) => caption && !mentions(caption, answer))
     .slice(0, HINTED_MARKS - 1)
   if (shownHops.length + captioned.length === 0) return null
   return {
     hops: shownHops,
-    tiles: tiles.map((tile, at) => {
-      if (at === blank) return { ...BLANK, strand: tile.strand }
+    tiles: tiles.map((tile, index) => {
+      if (index === blankIndex) return { ...BLANK, strand: tile.strand }
       return captioned.includes(tile) ? tile : { ...tile, caption: undefined }
     }),
   }
@@ -94,7 +99,7 @@ export function coach(question: Series & Pick<Question, 'prompt' | 'answer'>): C
   const blank = question.blankIndex ?? terms.length
   return {
     asked: plain(BLANK),
-    hinted: firstMarks({ tiles, hops }, blank, answer),
+    hinted: drawHint({ tiles, hops }, blank, answer),
     answered: {
       tiles: tiles.map((tile, at) => (at === blank ? { ...tile, ...filled } : tile)),
       hops,

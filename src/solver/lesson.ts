@@ -1,8 +1,8 @@
 import { findAnswers } from './answers'
 import { describe } from './explain/pattern'
-import { findSlips } from './explain/slips'
 import { workThrough } from './explain/working'
 import { readSeries } from './reading/readSeries'
+import { findSlips } from './slips/findSlips'
 import type { Lesson } from './types'
 
 /** The winning pattern of a series, with the slips that a learner could make on it. */

@@ -48,9 +48,9 @@ export type Pattern = {
   name: string
   /** A formula, or a short sentence where a formula would not help. */
   rule: string
-  /** The next three terms. */
+  /** The next three terms, or fewer if the rule cannot continue. */
   next: number[]
-  /** The same three, ready to show. */
+  /** The same terms, ready to show. */
   nextText: string[]
   /** The value of the inner blank, if there was one. */
   missing: number | null
@@ -101,7 +101,9 @@ export type Slip = {
     | 'wrong-turn'
     | 'unfinished'
     | 'sign'
-    | 'added'
+    | 'operator'
+    | 'wrong-terms'
+    | 'not-prime'
     | 'stale'
     | 'side'
     | 'miscount'

@@ -1,3 +1,4 @@
+import { toNumber } from '../numbers/fractions'
 import type { Pattern } from '../types'
 import type { Answer } from './answer'
 import { draw } from './drawing'
@@ -16,6 +17,7 @@ export function describe(answer: Answer): Pattern {
   const { rule, values, standings, sides } = working
   const identity = identify(working)
   const next = values.filter((_, at) => standings[at] === 'ahead')
+  const blankIndex = standings.indexOf('hidden')
   const steps = writeSteps(working)
   if (detector?.note) steps.unshift(detector.note)
   if (answer.ends) {
@@ -29,9 +31,9 @@ export function describe(answer: Answer): Pattern {
     id: detector?.id ?? identity.id,
     name: nameOf(answer),
     rule: writeRule(working),
-    next: next.map(({ value }) => value.valueOf()),
+    next: next.map(({ value }) => toNumber(value)),
     nextText: next.map(({ text }) => text),
-    missing: values[standings.indexOf('hidden')]?.value.valueOf() ?? null,
+    missing: blankIndex < 0 ? null : toNumber(values[blankIndex].value),
     steps,
     drawing: draw(working),
     hint: identity.hint,

@@ -1,5 +1,5 @@
-import { gaps } from '../catalogue/hops'
-import type { Idea } from '../rules/shape'
+import { gaps, ratios } from '../catalogue/hops'
+import type { Idea, Shape } from '../rules/shape'
 import { workOut } from './exact'
 import { printEquation } from './print'
 import { capitalised, COUNTS, listed, method } from './words'
@@ -14,108 +14,134 @@ import {
   type Working,
 } from './working'
 
-/** Past this many, the sums that only check the rule are cut short. The drawing has them all. */
-const MOST_CHECKS = 8
+/** A longer list of confirming equations is abbreviated. The drawing still shows them all. */
+const MAX_LISTED_CHECKS = 8
 
-function valuesThatAre({ values, standings }: Working, standing: Standing): string[] {
-  return values.filter((_, at) => standings[at] === standing).map((value) => value.text)
+function getValueTexts({ values, standings }: Working, standing: Standing): string[] {
+  return values.filter((_, index) => standings[index] === standing).map((value) => value.text)
 }
 
-function placesOfSums(working: Working, standing: Standing): number[] {
-  const places: number[] = []
-  for (let at = working.order; at < working.values.length; at++) {
-    if (sumStanding(working.standings, formulaAt(working, at), at) === standing) places.push(at)
+/** The values that the typed terms give, in order, with `?` for each that the blank hides. */
+function getObservedTexts({ values, standings }: Working): string[] {
+  return values
+    .map((value, index) => (standings[index] === 'hidden' ? '?' : value.text))
+    .filter((_, index) => standings[index] !== 'ahead')
+}
+
+function getEquationIndexes(working: Working, standing: Standing): number[] {
+  const indexes: number[] = []
+  for (let index = working.order; index < working.values.length; index++) {
+    const formula = formulaAt(working, index)
+    if (sumStanding(working.standings, formula, index) === standing) indexes.push(index)
   }
-  return places
+  return indexes
 }
 
-function sumsThatAre(working: Working, standing: Standing): string[] {
-  return placesOfSums(working, standing).map((at) =>
+function writeEquations(working: Working, standing: Standing): string[] {
+  return getEquationIndexes(working, standing).map((index) =>
     printEquation(
-      formulaAt(working, at),
-      scopeAt(working, at),
-      working.values[at],
+      formulaAt(working, index),
+      scopeAt(working, index),
+      working.values[index],
       standing !== 'seen',
     ),
   )
 }
 
-/** A term that only opens a group is copied, not worked out, and has no sum to show. */
-const isSum = (text: string): boolean => /[=≈→]/.test(text)
+/** A term that only opens a group is copied, so its text has no equals sign or arrow. */
+const isEquation = (text: string): boolean => /[=≈→]/.test(text)
 
-function withChecks(sentence: string, sums: string[]): string {
-  if (sums.length === 0) return `${sentence}.`
-  if (sums.length <= MOST_CHECKS) return `${sentence}: ${sums.join(', ')}.`
-  return `${sentence}: ${sums.slice(0, 5).join(', ')}, and so on to ${sums[sums.length - 1]}.`
+function appendChecks(sentence: string, checks: string[]): string {
+  if (checks.length === 0) return `${sentence}.`
+  if (checks.length <= MAX_LISTED_CHECKS) return `${sentence}: ${checks.join(', ')}.`
+  return `${sentence}: ${checks.slice(0, 5).join(', ')}, and so on to ${checks[checks.length - 1]}.`
 }
 
-/** "The next gap is 5" or "The next gaps are 5 and 6", or nothing when there are none. */
-function naming(which: string, noun: string, items: string[]): string {
+/** "The next gap is 5" or "The next gaps are 5 and 6". Empty when `items` is. */
+function listValues(noun: string, items: string[]): string {
   if (items.length === 0) return ''
-  return `The ${which}${noun}${items.length > 1 ? 's are' : ' is'} ${listed(items)}`
+  return `The ${noun}${items.length > 1 ? 's are' : ' is'} ${listed(items)}`
 }
 
-/** Counting in ones, reading off the next prime or putting a sign back needs no sum. */
-function needsSums({ rule, formulas: [formula] }: Working): boolean {
-  if (rule.kind !== 'chain' || hasSigns(rule)) return false
-  if (formula.kind === 'move') return !formula.move.isLookUp
-  const [step] = rule.parts
-  return !(rule.shape === gaps && step.kind === 'constant' && Math.abs(step.value) === 1)
+/** The constant of a rule that has `shape` and one constant side series, or else null. */
+function getConstantOf({ rule }: Working, shape: Shape): number | null {
+  if (rule.kind !== 'chain' || rule.shape !== shape) return null
+  return rule.parts[0].kind === 'constant' ? rule.parts[0].value : null
 }
 
-/** The values that the blank hides, then those ahead, each with the sums that give them. */
-function conclusions(working: Working, withSums: boolean): string[] {
-  const missing = naming('missing ', working.noun, valuesThatAre(working, 'hidden'))
-  const reasons = missing && withSums ? sumsThatAre(working, 'hidden').filter(isSum) : []
-  const ahead = withSums ? sumsThatAre(working, 'ahead') : valuesThatAre(working, 'ahead')
+function flipsSign(working: Working): boolean {
+  return getConstantOf(working, ratios) === -1
+}
+
+/** Counting in ones, looking up the next prime and changing a sign need no equation. */
+function needsEquations(working: Working): boolean {
+  const { rule, formulas } = working
+  if (rule.kind !== 'chain' || hasSigns(rule) || flipsSign(working)) return false
+  if (formulas[0].kind === 'move') return !formulas[0].move.isLookUp
+  const step = getConstantOf(working, gaps)
+  return step !== 1 && step !== -1
+}
+
+/** The values that the blank hides, then the predicted ones. */
+function writeConclusions(working: Working, showsEquations: boolean): string[] {
+  const missing = listValues(`missing ${working.noun}`, getValueTexts(working, 'hidden'))
+  const reasons =
+    missing && showsEquations ? writeEquations(working, 'hidden').filter(isEquation) : []
+  const predicted = showsEquations
+    ? writeEquations(working, 'ahead')
+    : getValueTexts(working, 'ahead')
   return [
     reasons.length > 0 ? `${missing}, because ${listed(reasons)}` : missing,
-    naming('next ', working.noun, ahead),
+    listValues(`next ${working.noun}`, predicted),
   ].flatMap((sentence) => (sentence ? `${sentence}.` : []))
 }
 
-function measured(working: Working, { lead = '', measure }: Idea): string[] {
+/** Checks the formula on the known terms or, given a `measure`, derives the side series from them. */
+function writeDerivation(working: Working, { lead = '', measure }: Idea): string[] {
   const opening = lead.replace('#', working.noun)
-  if (!measure)
-    return [withChecks(opening || method(working), sumsThatAre(working, 'seen').filter(isSum))]
-  const sums = placesOfSums(working, 'seen').map((at) => {
-    const scope = scopeAt(working, at)
+  if (!measure) {
+    const checks = writeEquations(working, 'seen').filter(isEquation)
+    return [appendChecks(opening || method(working), checks)]
+  }
+  const equations = getEquationIndexes(working, 'seen').map((index) => {
+    const scope = scopeAt(working, index)
     return printEquation(measure, scope, workOut(measure, scope), false)
   })
-  return [withChecks(opening, sums), ...(working.sides.length > 0 ? [] : [`${method(working)}.`])]
+  const summary = working.sides.length > 0 ? [] : [`${method(working)}.`]
+  return [appendChecks(opening, equations), ...summary]
 }
 
-/** What the learner can see for themselves in the values that are known. */
-function observations(working: Working, isTop: boolean): string[] {
+/** What the learner can verify from the known values. */
+function writeObservations(working: Working, isTopLevel: boolean): string[] {
   const { rule, noun, sides, values } = working
   if (rule.kind === 'free') return []
   if (rule.kind === 'constant') return [`Every ${noun} is ${values[0].text}.`]
   if (rule.kind === 'strands') {
-    if (!isCycle(working))
-      return [`${capitalised(COUNTS[sides.length])} series take turns among the ${noun}s.`]
-    return [
-      `The ${noun}s go round and round: ${sides.map((side) => side.values[0].text).join(', ')}.`,
-    ]
+    const cycle = sides.map((side) => side.values[0].text).join(', ')
+    return isCycle(working)
+      ? [`The same ${noun}s keep coming round: ${cycle}, then ${cycle} again.`]
+      : [`${capitalised(COUNTS[sides.length])} series take turns among the ${noun}s.`]
   }
+  if (!isTopLevel && flipsSign(working)) return ['Only the sign changes.']
+
   const { idea } = rule.shape
   const note = idea.note ? [idea.note] : []
-  if (!needsSums(working) && !(isTop && idea.measure)) {
-    return [...note, withChecks(method(working), isTop ? valuesThatAre(working, 'seen') : [])]
+  if (!needsEquations(working) && !(isTopLevel && idea.measure)) {
+    return [...note, appendChecks(method(working), isTopLevel ? getObservedTexts(working) : [])]
   }
-  if (idea.measure && !isTop && sides.length === 0) return [`${method(working)}.`]
-  // No multiplier can be measured from a zero.
-  const hasZero = values.some((value, at) => value.text === '0' && working.standings[at] === 'seen')
-  const divides = idea.measure?.kind === 'pair' && idea.measure.op === '÷'
-  return [
-    ...note,
-    ...measured(working, hasZero && divides ? { ...idea, lead: '', measure: undefined } : idea),
-  ]
+  if (idea.measure && !isTopLevel && sides.length === 0) return [`${method(working)}.`]
+  const dividesByZero =
+    idea.measure?.kind === 'pair' &&
+    idea.measure.op === '÷' &&
+    getValueTexts(working, 'seen').includes('0')
+  const usableIdea = dividesByZero ? { ...idea, lead: '', measure: undefined } : idea
+  return [...note, ...writeDerivation(working, usableIdea)]
 }
 
-/** A side series or strand: its known values, then its own steps. A short one takes one step. */
-function sideSteps(side: Working, opening: string): string[] {
+/** The steps of a side series or strand, after `opening`. A simple one is merged into one step. */
+function writeSideSteps(side: Working, opening: string): string[] {
   if (side.rule.kind === 'free') return []
-  const [first, ...rest] = stepsOf(side, false)
+  const [first, ...rest] = writeSteps(side, false)
   if (side.noun === 'exponent' && side.values.some(({ value }) => value.lte(0))) {
     rest.push('A power of 0 gives 1, and a negative power gives 1 over the positive power.')
   }
@@ -123,22 +149,22 @@ function sideSteps(side: Working, opening: string): string[] {
   return side.sides.length === 0 || isCycle(side) ? [steps.join(' ')] : steps
 }
 
-function stepsOf(working: Working, isTop: boolean): string[] {
+export function writeSteps(working: Working, isTopLevel = true): string[] {
   const { rule, sides } = working
-  const inner = (isCycle(working) ? [] : sides).flatMap((side, i) => {
-    const seen = valuesThatAre(side, 'seen')
-    const isStrand = rule.kind === 'strands'
-    return sideSteps(
-      side,
-      isStrand
-        ? `The ${ORDINALS[i]} series has ${listed(seen)}`
-        : naming(side.standings.includes('hidden') ? 'known ' : '', side.noun, seen),
-    )
+  const sideSteps = (isCycle(working) ? [] : sides).flatMap((side, index) => {
+    const observed = getObservedTexts(side)
+    // A trailing `?` would read as punctuation, and the step names the missing values anyway.
+    while (observed[observed.length - 1] === '?') observed.pop()
+    const opening =
+      rule.kind === 'strands'
+        ? `The ${ORDINALS[index]} series has ${listed(observed)}`
+        : listValues(side.noun, observed)
+    return writeSideSteps(side, opening)
   })
-  const withSums = needsSums(working) || (isTop && rule.kind === 'chain' && rule.shape === gaps)
-  return [...observations(working, isTop), ...inner, ...conclusions(working, withSums)]
-}
-
-export function writeSteps(working: Working): string[] {
-  return stepsOf(working, true)
+  const isHopRule = rule.kind === 'chain' && (rule.shape === gaps || rule.shape === ratios)
+  return [
+    ...writeObservations(working, isTopLevel),
+    ...sideSteps,
+    ...writeConclusions(working, needsEquations(working) || (isTopLevel && isHopRule)),
+  ]
 }

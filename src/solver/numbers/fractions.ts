@@ -58,3 +58,8 @@ export function toFraction(value: number): Fraction {
   const scale = new Fraction(10).pow(Number(exponent) + 1 - digits.length)
   return scale.mul(BigInt(digits)).mul(Math.sign(value))
 }
+
+/** Converts through strings, because Hermes 0.12 converts a BigInt over 64 bits incorrectly. */
+export function toNumber({ s, n, d }: Fraction): number {
+  return Number(String(s * n)) / Number(String(d))
+}

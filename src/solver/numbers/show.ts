@@ -1,6 +1,6 @@
 import type { Fraction } from 'fraction.js'
 
-import { hasFiniteDecimal, toFraction } from './fractions'
+import { hasFiniteDecimal, toFraction, toNumber } from './fractions'
 
 /** `fractions` writes 3/4 where `decimals` writes 0.75. A third is 1/3 in both. */
 export type Notation = 'decimals' | 'fractions'
@@ -36,7 +36,7 @@ function writeExactly(top: bigint, bottom: bigint, notation: Notation): string |
 /** A number as the learner sees it: exact where that is readable, and scientific above 10¹⁵. */
 export function write(value: Fraction, notation: Notation): Written {
   const exact = writeExactly(value.n, value.d, notation)
-  const size = exact ?? writeRounded(Math.abs(value.valueOf()))
+  const size = exact ?? writeRounded(Math.abs(toNumber(value)))
   return { text: value.s < 0n && value.n !== 0n ? `−${size}` : size, rounded: exact === null }
 }
 

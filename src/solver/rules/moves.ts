@@ -149,7 +149,7 @@ export const nextPrime: Move = {
   on: (n) => neighbour(isPrime, n, 1),
   words: 'the next prime after #',
   symbol: 'the next prime after #',
-  label: 'next',
+  label: 'prime',
   isLookUp: true,
 }
 
@@ -157,7 +157,7 @@ export const previousPrime: Move = {
   on: (n) => neighbour(isPrime, n, -1),
   words: 'the nearest prime below #',
   symbol: 'the prime below #',
-  label: 'back',
+  label: 'prime',
   isLookUp: true,
 }
 

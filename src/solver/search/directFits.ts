@@ -54,9 +54,9 @@ export function addDirectFits(state: SearchState): void {
   for (let i = 0; i < RUNS.length; i++) {
     if (allIntegers && RUNS[i].shape.cost <= shapeBudget) addRule(state, fitRun(terms, RUNS[i]))
   }
-  if (shapeBudget >= MIN_BUDGET_FOR_RECURRENCE && knownCount >= 3 + minSpare) {
-    addRule(state, fitFirstOrder(terms))
-  }
+  if (shapeBudget < MIN_BUDGET_FOR_RECURRENCE) return
+  if (terms.length > 3) addRule(state, fitShape(terms, lastTwoAdded))
+  if (knownCount >= 3 + minSpare) addRule(state, fitFirstOrder(terms))
 }
 
 /** Adds the non-recursive rules that apply to the typed terms but not to a side series. */
@@ -66,7 +66,7 @@ export function addTopLevelFits(state: SearchState): void {
   // The recursive search finds these too, but a blank can hide all their side values.
   if (knownCount < terms.length) {
     addConfirmedRule(state, fitPolynomial(terms, 2) ?? fitPolynomial(terms, 3))
-    addConfirmedRule(state, fitShape(terms, lastTwoAdded) ?? fitShape(terms, lastThreeAdded))
+    addConfirmedRule(state, fitShape(terms, lastThreeAdded))
   }
   if (allIntegers && (maxMagnitude > 9 || knownCount > 5)) {
     for (const shape of digitShapes) addRule(state, fitShape(terms, shape))

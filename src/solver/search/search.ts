@@ -1,4 +1,5 @@
 import { groupShapes } from '../catalogue/groups'
+import { fitConstant } from '../detect/basics'
 import { countKnown, isBlank } from '../numbers/compare'
 import { getPrefixCosts, getStrandsCost } from '../rules/cost'
 import { solveFor } from '../rules/formula'
@@ -199,7 +200,8 @@ function searchSeries(terms: number[], limits: SearchLimits): Rule[] {
   const canRecurse =
     state.stats.knownCount >= 3 &&
     limits.shapeBudget >= MIN_COMPOSITE_BUDGET &&
-    limits.maxCost >= MIN_COMPOSITE_COST
+    limits.maxCost >= MIN_COMPOSITE_COST &&
+    fitConstant(terms) === null
   if (canRecurse && limits.isTopLevel) addTopLevelFits(state)
   if (canRecurse) addCompositeFits(state)
   return state.rules
