@@ -12,6 +12,8 @@ const inNode = (displayName, tests) => ({
   ...shared,
   displayName,
   testEnvironment: 'node',
+  // Global lookups are slow in Jest's sandbox, and the solver makes millions.
+  sandboxInjectedGlobals: ['Math', 'Number'],
   testMatch: [`<rootDir>/${tests}`],
   // babel-preset-expo turns `process.env.EXPO_PUBLIC_*` into an import of this ES module.
   transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
