@@ -9,7 +9,10 @@ import { openSettings } from './settings/settings'
 
 let opening: Promise<unknown> | undefined
 
-/** Reads what the first screens need, once. What cannot be read is kept aside, so it never fails. */
+/**
+ * Reads the data that the first screens need, once. It never rejects: unreadable data is skipped.
+ * @public Tests load it with `jest.requireActual`, which knip cannot follow.
+ */
 export async function openStoredData(): Promise<void> {
   opening ??= Promise.all(
     [openSettings, openNotices, openProgress, openHistory, openCache, openShown].map((open) =>

@@ -13,7 +13,7 @@ import type { Recipe } from './recipe'
 
 const UPDATED_AT = '2027-01-07T00:00:00.000Z'
 const INNER_SHARE = 0.28
-const MOST_DRAWS = 2000
+const MAX_ATTEMPTS = 2000
 
 type Draft = Puzzle & Pick<Question, 'hint' | 'steps'> & { kind: string }
 
@@ -25,36 +25,47 @@ function randomFor(text: string): Random {
   return seededRandom(parseInt(digest(text), 16))
 }
 
-/** `used` holds every series drawn so far, so that none is asked twice with different blanks. */
-function draft(recipe: Recipe, difficulty: Difficulty, used: Set<string>): Draft[] {
+/**
+ * Two questions are duplicates if they share either key: the whole series, or the last two terms
+ * before the blank with its answer.
+ */
+function getDuplicateKeys(series: number[], blankIndex: number): string[] {
+  return [series.join(), series.slice(blankIndex - 2, blankIndex + 1).join()]
+}
+
+function generateDrafts(recipe: Recipe, difficulty: Difficulty, usedKeys: Set<string>): Draft[] {
   const random = randomFor(recipe.name)
+  const innerBlankCount = recipe.endOnly ? 0 : Math.round(recipe.count * INNER_SHARE)
   const drafts: Draft[] = []
-  for (let draws = 0; drafts.length < recipe.count; draws++) {
-    if (draws === MOST_DRAWS)
-      throw new Error(`"${recipe.name}" has only ${drafts.length} fair series`)
+  for (let attempt = 0; drafts.length < recipe.count; attempt++) {
+    if (attempt === MAX_ATTEMPTS) {
+      throw new Error(
+        `Recipe "${recipe.name}" has count ${recipe.count}, but only ${drafts.length} fair series`,
+      )
+    }
     const series = recipe.make(random)
-    const isInner = !recipe.endOnly && drafts.length < Math.round(recipe.count * INNER_SHARE)
+    const isInner = drafts.length < innerBlankCount
     const blankIndex = isInner ? random.int(2, series.length - 2) : series.length - 1
     const puzzle: Puzzle = {
       difficulty,
       prompt: isInner ? 'Which number is missing?' : 'What comes next?',
-      terms: series.filter((_, place) => place !== blankIndex),
+      terms: series.filter((_, index) => index !== blankIndex),
       blankIndex,
       answer: series[blankIndex],
     }
-    const isCopied = recipe.kind !== 'cycle' && puzzle.terms.includes(puzzle.answer)
-    // Hints use the word "one", and an answer of 0 leaves too few plausible wrong options.
-    if (used.has(series.join()) || isCopied || Math.abs(puzzle.answer) < 2) continue
+    const keys = getDuplicateKeys(series, blankIndex)
+    const showsAnswer = recipe.kind !== 'cycle' && puzzle.terms.includes(puzzle.answer)
+    if (showsAnswer || keys.some((key) => usedKeys.has(key))) continue
     const pattern = lessonOn(seriesText(puzzle))?.pattern
     if (pattern?.id !== recipe.kind || unfairness(puzzle)) continue
-    used.add(series.join())
+    for (const key of keys) usedKeys.add(key)
     drafts.push({ ...puzzle, kind: recipe.kind, hint: pattern.hint, steps: pattern.steps })
   }
   return drafts
 }
 
-function buildLevel(recipes: Recipe[], difficulty: Difficulty, used: Set<string>): Question[] {
-  const drafts = recipes.flatMap((recipe) => draft(recipe, difficulty, used))
+function buildLevel(recipes: Recipe[], difficulty: Difficulty, usedKeys: Set<string>): Question[] {
+  const drafts = recipes.flatMap((recipe) => generateDrafts(recipe, difficulty, usedKeys))
   return chooseWrongOptions(drafts).map((wrong, i) => {
     // The id comes from the series alone, so a rebuilt bank keeps what a learner has seen.
     const id = `${difficulty}-${digest(seriesText(drafts[i]))}`
@@ -71,10 +82,10 @@ function buildLevel(recipes: Recipe[], difficulty: Difficulty, used: Set<string>
 }
 
 export function buildBank(): Record<Difficulty, Question[]> {
-  const used = new Set<string>()
+  const usedKeys = new Set<string>()
   return {
-    easy: buildLevel(EASY, 'easy', used),
-    medium: buildLevel(MEDIUM, 'medium', used),
-    hard: buildLevel(HARD, 'hard', used),
+    easy: buildLevel(EASY, 'easy', usedKeys),
+    medium: buildLevel(MEDIUM, 'medium', usedKeys),
+    hard: buildLevel(HARD, 'hard', usedKeys),
   }
 }

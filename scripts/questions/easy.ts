@@ -50,26 +50,26 @@ export const EASY: Recipe[] = [
   {
     name: 'squares',
     kind: 'squares',
-    count: 14,
+    count: 9,
     make: (r) => stepping(r.int(1, 8), 1, r.int(5, 6)).map((n) => n * n),
   },
   {
     name: 'triangular',
     kind: 'triangular',
-    count: 10,
+    count: 8,
     make: (r) => stepping(r.int(1, 6), 1, r.int(6, 7)).map((n) => (n * (n + 1)) / 2),
   },
   { name: 'primes', kind: 'primes', count: 8, make: (r) => primesFrom(r.int(2, 13), r.int(6, 7)) },
   {
     name: 'add the last two',
     kind: 'fibonacci-like',
-    count: 26,
+    count: 30,
     make: (r) => fromEarlier([r.int(1, 6), r.int(2, 10)], r.int(6, 7), ([a, b]) => a + b),
   },
   {
     name: 'cycle',
     kind: 'cycle',
-    count: 18,
+    count: 20,
     make(r) {
       const round = r.shuffle(stepping(1, 1, 20)).slice(0, r.int(3, 4))
       return byPlace(2 * round.length + 2, (place) => round[place % round.length])
@@ -78,7 +78,7 @@ export const EASY: Recipe[] = [
   {
     name: 'counting past a fixed number',
     kind: 'dual-arithmetic',
-    count: 28,
+    count: 30,
     make: (r) =>
       interleave(
         [stepping(r.int(1, 20), r.int(2, 9), 5), stepping(r.int(1, 50), 0, 4)],

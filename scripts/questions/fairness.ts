@@ -35,6 +35,8 @@ export function unfairness(puzzle: Puzzle): string | null {
   if (all.some((term) => !Number.isInteger(term) || Math.abs(term) > LARGEST[difficulty])) {
     return 'its sums are too heavy'
   }
+  // Hints contain the word "one", and 0 has too few plausible wrong options.
+  if (Math.abs(answer) < 2) return 'its answer is 0, 1 or −1'
   const lesson = lessonOn(seriesText(puzzle))
   if (lesson?.answer !== answer) return 'the solver does not reach its key'
   if (lesson.pattern.tentative) return 'no spare term confirms it'

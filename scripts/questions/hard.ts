@@ -29,7 +29,7 @@ export const HARD: Recipe[] = [
     make(r) {
       const [plus, grows] = [signed(r, 1, 3), r.int(0, 1)]
       return fromEarlier(
-        [r.int(1, 8)],
+        [r.int(1, 8) + Math.max(0, -2 * plus)],
         6,
         ([last], hop) => last * (hop + 1) + plus + Math.sign(plus) * grows * hop,
       )

@@ -5,7 +5,7 @@ import { type Estimate, estimateFrom } from './estimate'
 import { type LevelFigures, levelFigures, scoredAnswers, trendOf, type TrendPoint } from './figures'
 import type { AnswerRecord, QuizSession } from './records'
 
-export type Progress = {
+type Progress = {
   estimate: Estimate | null
   /** Oldest first. */
   trend: TrendPoint[]

@@ -41,7 +41,7 @@ function byKind(questions: Question[]): Question[][] {
  * A random order with each kind at even intervals. Any ten in a row then hold a fair share of each,
  * and so does what is left for later quizzes.
  */
-function spreadKinds(questions: Question[]): Question[] {
+export function spreadKinds(questions: Question[]): Question[] {
   const placed = byKind(shuffled(questions)).flatMap((group) => {
     const offset = Math.random()
     return group.map((question, i) => ({ question, place: (i + offset) / group.length }))

@@ -17,7 +17,7 @@ const sections = [
     icon: 'phone-portrait',
     fill: 'white',
     title: 'Kept on this device',
-    text: 'Your answers, IQ estimate, solved series and settings are stored here, and Numhop never sends them anywhere. On an iPhone or iPad, your own device backup may include them.',
+    text: 'Your answers, IQ estimate, solved series and settings are stored here, and Numhop never sends them anywhere. They are left out of cloud backups too.',
   },
   {
     icon: 'cloud-download',

@@ -4,7 +4,7 @@ import { agrees } from './numbers/compare'
 import { generateTerms } from './rules/rule'
 import type { Reading } from './types'
 
-export type Answers = {
+type Answers = {
   /** The best fit for each different prediction, the winner first. */
   distinct: Answer[]
   /** Fits that predict as the winner does, under a name that adds something. */

@@ -45,13 +45,14 @@ for (const [reducedMotion, moves] of [
   }) => {
     await page.emulateMedia({ reducedMotion })
     await openApp(page)
+    await startQuiz(page, 'Easy')
+    await settle(page)
     const motions = await page.evaluateHandle(() => {
       const seen: string[] = []
       for (const type of ['animationstart', 'transitionstart'])
         addEventListener(type, () => seen.push(type))
       return seen
     })
-    await startQuiz(page, 'Easy')
     const question = await shownQuestion(page)
     await hintButton(page).click()
     await check(page, wrongAnswerTo(question))

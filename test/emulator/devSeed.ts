@@ -1,6 +1,6 @@
 import { DEV_PROJECT } from '../../dev/emulator'
-import { seededRandom } from '../../scripts/lib/random'
 import { bundledQuestions } from '../../src/questions/bundle'
+import { spreadKinds } from '../../src/questions/deal'
 import { DIFFICULTIES, type Difficulty, QUIZ_LENGTH } from '../../src/questions/question'
 import { type Row, seedQuestions } from './seed'
 
@@ -9,7 +9,7 @@ import { type Row, seedQuestions } from './seed'
  * rows come in whole tens, so any ten in a row, wrapped around or not, hold exactly one bad row.
  */
 function levelRows(difficulty: Difficulty): Row[] {
-  const bank = seededRandom(1).shuffle(bundledQuestions(difficulty))
+  const bank = spreadKinds(bundledQuestions(difficulty))
   const questions = bank.slice(bank.length % QUIZ_LENGTH)
   return questions.map(({ source: _source, ...fields }, index) => ({
     ...fields,

@@ -3,6 +3,8 @@ import Callout from '../../components/ui/Callout'
 import Fold from '../../components/ui/Fold'
 import InView from '../../components/ui/InView'
 import Moving from '../../components/ui/Moving'
+import { useCramped } from '../../components/ui/useColumn'
+import { keepSumsWhole } from '../series/keepSumsWhole'
 import Maths from '../series/Maths'
 import Steps from '../series/Steps'
 import type { Feedback } from './feedback'
@@ -14,6 +16,7 @@ export default function VerdictNote({
   steps,
   onExplain,
 }: Props): ReactNode {
+  const isCramped = useCramped()
   return (
     <InView>
       <Moving motion="rise">
@@ -25,7 +28,7 @@ export default function VerdictNote({
           fill={look.wash}
           color={look.color}
         >
-          {slip && <Maths>{slip}</Maths>}
+          {slip && <Maths>{isCramped ? slip : keepSumsWhole(slip)}</Maths>}
           <Fold label="Show explanation" openLabel="Hide explanation" onOpen={onExplain}>
             <Steps steps={steps} />
           </Fold>

@@ -4,6 +4,7 @@ import { useCramped } from '../../components/ui/useColumn'
 import Words from '../../components/ui/Words'
 import { colors } from '../../theme/colors'
 import { radius, size, space } from '../../theme/metrics'
+import { insertLineBreaks } from './insertLineBreaks'
 import { keepSumsWhole } from './keepSumsWhole'
 import Maths from './Maths'
 
@@ -11,7 +12,7 @@ export default function Steps({ steps }: { steps: string[] }): ReactNode {
   const cramped = useCramped()
   return (
     <View role="list" aria-label="Steps" style={styles.list}>
-      {steps.map((step, index) => (
+      {steps.map(insertLineBreaks).map((step, index) => (
         <View key={index} role="listitem" style={styles.step}>
           <View style={styles.disc}>
             <Words voice="mark" color="white" centred>
@@ -35,5 +36,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: size.bullet,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 })

@@ -6,7 +6,7 @@ import { unroll, type PlacedTile, type Ribbon, type Span } from './ribbon'
 export type Arc = Span & { hop: Hop; label: Span | null; openLeft: boolean; openRight: boolean }
 
 /** A stretch of the ribbon. Everything in it keeps its place along the ribbon. */
-export type Line = Span & { tiles: PlacedTile[]; arcs: Arc[] }
+type Line = Span & { tiles: PlacedTile[]; arcs: Arc[] }
 
 type Layout = { size: DrawingSize; lines: Line[] }
 

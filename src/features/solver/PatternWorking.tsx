@@ -10,7 +10,7 @@ import { keepSumsWhole } from '../series/keepSumsWhole'
 import Maths from '../series/Maths'
 import SeriesDrawing from '../series/SeriesDrawing'
 import Steps from '../series/Steps'
-import { answersOf } from './answers'
+import { getAnswers } from './answers'
 
 type Props = { pattern: Pattern; otherNames?: string[] }
 
@@ -31,7 +31,7 @@ export default function PatternWorking({ pattern, otherNames = [] }: Props): Rea
       </View>
       {/* Above the drawing, where a long series cannot push the answer off the screen. */}
       <View style={styles.answers}>
-        {answersOf(pattern).map((answer) => (
+        {getAnswers(pattern).map((answer) => (
           <View key={answer.name} style={[styles.answer, { backgroundColor: colors[answer.fill] }]}>
             <Words voice="overline">{answer.name}</Words>
             <Maths voice="rule" style={styles.terms}>

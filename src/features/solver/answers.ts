@@ -4,9 +4,12 @@ export const NO_PATTERN = 'No known pattern found'
 
 type Answer = { name: string; terms: string; fill: 'correctWash' | 'goldWash' }
 
-/** What the learner came for: the value of the blank, if there was one, and the next terms. */
-export function answersOf({ drawing, nextText }: Pattern): Answer[] {
-  const found = drawing.tiles.find((tile) => tile.role === 'found')
-  const next: Answer = { name: 'Next', terms: nextText.join(', '), fill: 'goldWash' }
-  return found ? [{ name: 'Missing', terms: found.text, fill: 'correctWash' }, next] : [next]
+/** The value of the blank and the predicted terms. A pattern has at least one of the two. */
+export function getAnswers({ drawing, nextText }: Pattern): Answer[] {
+  const filledBlank = drawing.tiles.find((tile) => tile.role === 'found')
+  const answers: Answer[] = [
+    { name: 'Missing', terms: filledBlank?.text ?? '', fill: 'correctWash' },
+    { name: 'Next', terms: nextText.join(', '), fill: 'goldWash' },
+  ]
+  return answers.filter(({ terms }) => terms !== '')
 }

@@ -4,7 +4,7 @@ import { saveSolve } from '../../history/history'
 import { announce } from '../../lib/announce'
 import { solve, type Solution } from '../../solver'
 import { speak } from '../series/speech'
-import { answersOf, NO_PATTERN } from './answers'
+import { getAnswers, NO_PATTERN } from './answers'
 
 type SolverForm = {
   text: string
@@ -51,7 +51,7 @@ export function solveSeries(text: string): void {
 
 function summary({ pattern }: Solution): string {
   if (!pattern) return NO_PATTERN
-  return [pattern.name, ...answersOf(pattern).map(({ name, terms }) => `${name}: ${terms}`)].join(
+  return [pattern.name, ...getAnswers(pattern).map(({ name, terms }) => `${name}: ${terms}`)].join(
     '. ',
   )
 }

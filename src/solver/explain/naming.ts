@@ -7,7 +7,7 @@ import { degreeOf } from './polynomial'
 import { capitalised, COUNTS, fixedText } from './words'
 import { isCycle, type Working } from './working'
 
-export type Identity = { id: string; name: string; hint: string }
+type Identity = { id: string; name: string; hint: string }
 
 const SHORT_VERBS: Record<string, string> = {
   'multiply by 2': 'double',
@@ -72,9 +72,16 @@ function behaviour(side: Working): { does: string; ask: string } {
   }
 }
 
-function chainIdentity(working: Working, rule: Chain): Identity {
+function identifyChain(working: Working, rule: Chain): Identity {
   const { id, name, hint, measure } = rule.shape.idea
-  if (!measure) return { id, name: knownNumbers(rule, working.notation) ?? name, hint }
+  if (!measure) {
+    const hasChangingMultiplier = working.sides.some(({ noun }) => noun === 'multiplier')
+    return {
+      id,
+      name: knownNumbers(rule, working.notation) ?? name,
+      hint: hasChangingMultiplier ? `${hint} The multiplier changes as you go.` : hint,
+    }
+  }
   const [side] = working.sides
   const { does, ask } = side
     ? behaviour(side)
@@ -84,7 +91,7 @@ function chainIdentity(working: Working, rule: Chain): Identity {
 
 export function identify(working: Working): Identity {
   const { rule, sides } = working
-  if (rule.kind === 'chain') return chainIdentity(working, rule)
+  if (rule.kind === 'chain') return identifyChain(working, rule)
   if (rule.kind !== 'strands' || isCycle(working)) {
     return {
       id: 'cycle',

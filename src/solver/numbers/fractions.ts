@@ -2,10 +2,10 @@ import { Fraction } from 'fraction.js'
 
 import { TOLERANCE } from './compare'
 
-export type Ratio = { top: number; bottom: number }
+type Ratio = { top: number; bottom: number }
 
 /** The simplest fraction within `slack` of a value, by continued fractions, in plain numbers. */
-export function findNearestRatio(value: number, slack: number, maxBottom: number): Ratio | null {
+function findNearestRatio(value: number, slack: number, maxBottom: number): Ratio | null {
   const size = Math.abs(value)
   let rest = size
   let top = 1

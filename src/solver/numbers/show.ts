@@ -5,7 +5,7 @@ import { hasFiniteDecimal, toFraction, toNumber } from './fractions'
 /** `fractions` writes 3/4 where `decimals` writes 0.75. A third is 1/3 in both. */
 export type Notation = 'decimals' | 'fractions'
 
-export type Written = { text: string; rounded: boolean }
+type Written = { text: string; rounded: boolean }
 
 const LARGEST_PLAIN = 1_000_000_000_000_000n
 const MOST_PLACES = 18

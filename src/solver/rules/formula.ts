@@ -55,7 +55,7 @@ export function raise(base: number, exponent: number): number {
   return exponent < 0 ? 1 / power : power
 }
 
-export function applyOperator(left: number, op: Operator, right: number): number {
+function applyOperator(left: number, op: Operator, right: number): number {
   switch (op) {
     case '+':
       return difference(left, -right)
