@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 
 import type { Difficulty, Question } from '../../src/questions/question'
-import { seriesText } from '../../src/quiz/coaching'
+import { formatSeries } from '../../src/quiz/coaching'
 import { lessonOn } from '../../src/solver'
 import { type Random, seededRandom } from '../lib/random'
 import { EASY } from './easy'
@@ -56,7 +56,7 @@ function generateDrafts(recipe: Recipe, difficulty: Difficulty, usedKeys: Set<st
     const keys = getDuplicateKeys(series, blankIndex)
     const showsAnswer = recipe.kind !== 'cycle' && puzzle.terms.includes(puzzle.answer)
     if (showsAnswer || keys.some((key) => usedKeys.has(key))) continue
-    const pattern = lessonOn(seriesText(puzzle))?.pattern
+    const pattern = lessonOn(formatSeries(puzzle))?.pattern
     if (pattern?.id !== recipe.kind || unfairness(puzzle)) continue
     for (const key of keys) usedKeys.add(key)
     drafts.push({ ...puzzle, kind: recipe.kind, hint: pattern.hint, steps: pattern.steps })
@@ -68,7 +68,7 @@ function buildLevel(recipes: Recipe[], difficulty: Difficulty, usedKeys: Set<str
   const drafts = recipes.flatMap((recipe) => generateDrafts(recipe, difficulty, usedKeys))
   return chooseWrongOptions(drafts).map((wrong, i) => {
     // The id comes from the series alone, so a rebuilt bank keeps what a learner has seen.
-    const id = `${difficulty}-${digest(seriesText(drafts[i]))}`
+    const id = `${difficulty}-${digest(formatSeries(drafts[i]))}`
     const isChoice = wrong.length > 0
     return {
       id,

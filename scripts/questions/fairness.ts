@@ -1,5 +1,5 @@
 import type { Difficulty, Question } from '../../src/questions/question'
-import { coach, mentions, seriesText } from '../../src/quiz/coaching'
+import { containsNumber, drawHint, formatSeries } from '../../src/quiz/coaching'
 import { lessonOn } from '../../src/solver'
 import { findFits } from '../../src/solver/findFits'
 import { same } from '../../src/solver/numbers/compare'
@@ -37,11 +37,11 @@ export function unfairness(puzzle: Puzzle): string | null {
   }
   // Hints contain the word "one", and 0 has too few plausible wrong options.
   if (Math.abs(answer) < 2) return 'its answer is 0, 1 or −1'
-  const lesson = lessonOn(seriesText(puzzle))
+  const lesson = lessonOn(formatSeries(puzzle))
   if (lesson?.answer !== answer) return 'the solver does not reach its key'
   if (lesson.pattern.tentative) return 'no spare term confirms it'
-  if (mentions(lesson.pattern.hint, answer)) return 'its hint shows the answer'
-  if (!coach(puzzle).hinted) return 'it has no second hint'
+  if (containsNumber(lesson.pattern.hint, answer)) return 'its hint shows the answer'
+  if (!drawHint(puzzle)) return 'it has no second hint'
   const [winner, ...others] = acceptedAnswers(puzzle)
   const rival = others.find(
     ({ value, cost }) => !same(value, answer) && cost < winner.cost + CLEAR_LEAD,

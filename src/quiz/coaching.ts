@@ -1,110 +1,119 @@
 import type { Question } from '../questions/question'
-import { type Drawing, lessonOn, type Tile } from '../solver'
+import { type Drawing, type Lesson, lessonOn, type Tile } from '../solver'
 import { same } from '../solver/numbers/compare'
 import { showNumber } from '../solver/numbers/show'
 
-/** What the solver can add to a question. Its prompt, key, hint and steps stay as written. */
-export type Coaching = {
-  /** The tiles with the blank. Null for a word problem, or a prompt that lists its own terms. */
-  asked: Drawing | null
-  /** The same with the first hops, for the second hint. Null when there is no second hint. */
-  hinted: Drawing | null
-  /** The blank filled in, with every hop if the solver agrees with the key. */
-  answered: Drawing | null
-  /** The series as text for the Solver tab. */
-  solverText: string | null
-  slipFor: (given: number) => string | null
-}
+// What the solver adds to a question. The prompt, key, hint and steps are never changed.
 
 type Series = Pick<Question, 'terms' | 'blankIndex'>
+type CoachedQuestion = Series & Pick<Question, 'prompt' | 'answer'>
 
-const HINTED_MARKS = 3
-const FEWEST_TERMS = 3
+const HINT_HOP_COUNT = 3
+const HINT_CAPTION_COUNT = 2
+const MIN_TERM_COUNT = 3
 
-function numbersIn(text: string): string[] {
+const BLANK_TILE: Tile = { text: '?', role: 'blank' }
+
+function extractNumbers(text: string): string[] {
   return text.match(/\d+(\.\d+)?/g) ?? []
 }
 
-/** Whether a text shows a number, with either sign. */
-export function mentions(text: string, value: number): boolean {
-  return numbersIn(text).some((found) => Number(found) === Math.abs(value))
+/** Whether `text` contains `value`, with either sign. */
+export function containsNumber(text: string, value: number): boolean {
+  return extractNumbers(text).some((digits) => Number(digits) === Math.abs(value))
 }
 
-function listsTerms(prompt: string, terms: number[]): boolean {
-  const wanted = ` ${numbersIn(terms.map(showNumber).join(' ')).join(' ')} `
+function promptListsTerms({ prompt, terms }: CoachedQuestion): boolean {
+  const joinNumbers = (text: string): string => ` ${extractNumbers(text).join(' ')} `
+  const expected = joinNumbers(terms.map(showNumber).join(' '))
   const withoutThousands = prompt.replace(/(\d),(?=\d{3}\b)/g, '$1')
-  return [prompt, withoutThousands].some((text) =>
-    ` ${numbersIn(text).join(' ')} `.includes(wanted),
-  )
+  return [prompt, withoutThousands].some((text) => joinNumbers(text).includes(expected))
 }
 
-function tilesAround({ terms, blankIndex }: Series, blank: Tile): Tile[] {
+function createTiles({ terms, blankIndex }: Series, blankTile: Tile): Tile[] {
   const tiles = terms.map((term): Tile => ({ text: showNumber(term), role: 'given' }))
-  if (blankIndex !== undefined) tiles.splice(blankIndex, 0, blank)
+  if (blankIndex !== undefined) tiles.splice(blankIndex, 0, blankTile)
   return tiles
 }
 
-const BLANK: Tile = { text: '?', role: 'blank' }
-
-export function seriesText(series: Series): string {
-  return tilesAround(series, BLANK)
+export function formatSeries(series: Series): string {
+  return createTiles(series, BLANK_TILE)
     .map((tile) => tile.text)
     .join(', ')
 }
 
-/** The first few hops or captions that neither touch the blank nor happen to show its value. */
-function drawHint({ tiles, hops }: Drawing, blankIndex: number, answer: number): Drawing | null {
+/** The series as input for the solver, or null if it has too few terms. */
+export function getSolverInput(series: Series): string | null {
+  return series.terms.length >= MIN_TERM_COUNT ? formatSeries(series) : null
+}
+
+const lessonCache = new WeakMap<CoachedQuestion, Lesson | null>()
+
+/** The solver's lesson on `question`, or null unless the solver reaches its key. Cached. */
+export function getLesson(question: CoachedQuestion): Lesson | null {
+  if (!lessonCache.has(question)) {
+    const input = getSolverInput(question)
+    const lesson = input === null ? null : lessonOn(input)
+    lessonCache.set(question, lesson && same(lesson.answer, question.answer) ? lesson : null)
+  }
+  return lessonCache.get(question) ?? null
+}
+
+/** Without `blankIndex`, only the solver's agreement shows that the next term is what is asked. */
+function getBlankIndex(question: CoachedQuestion): number | undefined {
+  return question.blankIndex ?? (getLesson(question) ? question.terms.length : undefined)
+}
+
+/** The terms and `blankTile`. Null for a word problem, or a prompt that lists the terms itself. */
+export function drawQuestion(question: CoachedQuestion, blankTile = BLANK_TILE): Drawing | null {
+  const { terms, blankIndex } = question
+  if (terms.length === 0 || (blankIndex === undefined && promptListsTerms(question))) return null
+  return { tiles: createTiles({ terms, blankIndex: getBlankIndex(question) }, blankTile), hops: [] }
+}
+
+/** The first hops or captions that neither touch the blank nor show its value. Null if none do. */
+export function drawHint(question: CoachedQuestion): Drawing | null {
+  const lesson = getLesson(question)
+  if (!lesson) return null
+  const { tiles, hops } = lesson.pattern.drawing
+  const { answer, terms, blankIndex = terms.length } = question
   const blank = tiles[blankIndex]
+
   const strandHops = hops.filter((hop) => hop.strand === blank.strand)
-  // The hops of a cycle belong to its repetitions, so the blank's own may have none.
+  // The hops of a cycle belong to its repetitions, so the blank's repetition may have none.
   const relevantHops = strandHops.length > 0 || blank.caption ? strandHops : hops
   const lowestRow = Math.min(...relevantHops.map((hop) => hop.row))
   const shownHops = hops
-    .filter((hop) => hop.row === lowestRow && !hop.predicted && !mentions(hop.label, answer))
-    .slice(0, HINTED_MARKS)
-  const captioned = tiles
+    .filter((hop) => hop.row === lowestRow && !hop.predicted && !containsNumber(hop.label, answer))
+    .slice(0, HINT_HOP_COUNT)
+  const captionedTiles = tiles
     .slice(0, blankIndex)
-    .filter(({ caption }) => caption && !mentions(caption, answer))
-    .slice(0, HINTED_MARKS - 1)
-  if (shownHops.length + captioned.length === 0) return null
+    .filter(({ caption }) => caption && !containsNumber(caption, answer))
+    .slice(0, HINT_CAPTION_COUNT)
+  if (shownHops.length + captionedTiles.length === 0) return null
+
   return {
     hops: shownHops,
-    tiles: tiles.map((tile, index) => {
-      if (index === blankIndex) return { ...BLANK, strand: tile.strand }
-      return captioned.includes(tile) ? tile : { ...tile, caption: undefined }
+    tiles: tiles.map((tile) => {
+      if (tile === blank) return { ...BLANK_TILE, strand: tile.strand }
+      return captionedTiles.includes(tile) ? tile : { ...tile, caption: undefined }
     }),
   }
 }
 
-export function coach(question: Series & Pick<Question, 'prompt' | 'answer'>): Coaching {
-  const { prompt, terms, answer } = question
-  const solverText = terms.length >= FEWEST_TERMS ? seriesText(question) : null
-  const found = solverText === null ? null : lessonOn(solverText)
-  const lesson = found && same(found.answer, answer) ? found : null
-
-  // With no blank placed, the question may ask for a sum or a tenth term. Only the solver's
-  // agreement shows that it asks for the next one.
-  const blankIndex = question.blankIndex ?? (lesson ? terms.length : undefined)
-  const filled: Tile = { text: showNumber(answer), role: 'found' }
-  const showsTiles =
-    terms.length > 0 && (question.blankIndex !== undefined || !listsTerms(prompt, terms))
-  const plain = (blank: Tile): Drawing | null =>
-    showsTiles ? { tiles: tilesAround({ terms, blankIndex }, blank), hops: [] } : null
-  const slipFor = (given: number): string | null =>
-    lesson?.slips.find((slip) => same(slip.value, given))?.message ?? null
-  if (!lesson)
-    return { asked: plain(BLANK), hinted: null, answered: plain(filled), solverText, slipFor }
-
+/** The terms with the blank filled in, and every hop if the solver reaches the key. */
+export function drawAnswer(question: CoachedQuestion): Drawing | null {
+  const { answer, terms, blankIndex = terms.length } = question
+  const answerTile: Tile = { text: showNumber(answer), role: 'found' }
+  const lesson = getLesson(question)
+  if (!lesson) return drawQuestion(question, answerTile)
   const { tiles, hops } = lesson.pattern.drawing
-  const blank = question.blankIndex ?? terms.length
   return {
-    asked: plain(BLANK),
-    hinted: drawHint({ tiles, hops }, blank, answer),
-    answered: {
-      tiles: tiles.map((tile, at) => (at === blank ? { ...tile, ...filled } : tile)),
-      hops,
-    },
-    solverText,
-    slipFor,
+    tiles: tiles.map((tile, index) => (index === blankIndex ? { ...tile, ...answerTile } : tile)),
+    hops,
   }
+}
+
+export function explainSlip(question: CoachedQuestion, given: number): string | null {
+  return getLesson(question)?.slips.find((slip) => same(slip.value, given))?.message ?? null
 }

@@ -1,4 +1,4 @@
-import { Platform, useWindowDimensions, type TextStyle } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native'
 import type { FontName } from './fonts'
 
 // Phones enlarge text by themselves. A browser leaves pixel sizes alone, so its setting is applied here.
@@ -26,11 +26,10 @@ function voice(
   extra?: TextStyle,
 ): Voice {
   const scale = Math.min(browserScale, maxScale)
-  return {
+  const { style } = StyleSheet.create({
     style: { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...extra },
-    fontSize,
-    maxScale,
-  }
+  })
+  return { style, fontSize, maxScale }
 }
 
 // Nunito has no ₙ ₋ ₊ ⁿ, so whatever the solver or a question says takes one of the Inter voices.

@@ -1,6 +1,6 @@
 import { bundledQuestions } from '../../../src/questions/bundle'
 import { DIFFICULTIES } from '../../../src/questions/question'
-import { coach, mentions, seriesText } from '../../../src/quiz/coaching'
+import { containsNumber, drawHint, explainSlip, formatSeries } from '../../../src/quiz/coaching'
 import { solve } from '../../../src/solver'
 import { buildBank } from '../buildBank'
 import { acceptedAnswers, unfairness } from '../fairness'
@@ -20,7 +20,7 @@ test('the bundled files equal the output of `npm run questions`', () => {
 
 test.each([
   ['id', ({ id }) => id],
-  ['series', seriesText],
+  ['series', formatSeries],
 ])('no two questions have the same %s', (_, getKey) => {
   const keys = DIFFICULTIES.flatMap(bundledQuestions).map(getKey)
   expect(new Set(keys).size).toBe(keys.length)
@@ -34,7 +34,7 @@ describe.each([
   const questions = bundledQuestions(difficulty)
   const choices = questions.filter(({ answerType }) => answerType === 'choice')
   const kinds = [...new Set(questions.map(({ kind }) => kind))]
-  const findViolations = (violates) => questions.filter(violates).map(seriesText)
+  const findViolations = (violates) => questions.filter(violates).map(formatSeries)
   const getWrongOptions = ({ options, answer }) => options.filter((option) => option !== answer)
 
   test('has at least 200 questions', () => {
@@ -61,7 +61,7 @@ describe.each([
 
   test('has keys that the solver reaches with a spare term', () => {
     const isUnconfirmed = (question) => {
-      const { missing, next, confirmedBy } = solve(seriesText(question)).pattern
+      const { missing, next, confirmedBy } = solve(formatSeries(question)).pattern
       return (missing ?? next[0]) !== question.answer || confirmedBy === 0
     }
     expect(findViolations(isUnconfirmed)).toEqual([])
@@ -79,15 +79,15 @@ describe.each([
 
   test('has an explanation for every wrong option', () => {
     const hasUnexplainedOption = (question) =>
-      !getWrongOptions(question).every(coach(question).slipFor)
+      !getWrongOptions(question).every((option) => explainSlip(question, option))
     expect(findViolations(hasUnexplainedOption)).toEqual([])
   })
 
   test('shows the answer in neither hint', () => {
     const revealsAnswer = (question) => {
-      const { hops, tiles } = coach(question).hinted
+      const { hops, tiles } = drawHint(question)
       const labels = [...hops.map(({ label }) => label), ...tiles.map(({ caption }) => caption)]
-      return mentions([question.hint, ...labels].join(' '), question.answer)
+      return containsNumber([question.hint, ...labels].join(' '), question.answer)
     }
     expect(findViolations(revealsAnswer)).toEqual([])
   })

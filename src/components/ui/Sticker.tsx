@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native'
-import { colors, type ColorName } from '../../theme/colors'
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native'
+import type { ColorName } from '../../theme/colors'
+import { backgroundColors, borderColors } from '../../theme/colorStyles'
 import { shapes, type ShapeName } from '../../theme/metrics'
 
 export type StickerLook = { shape: ShapeName; fill?: ColorName; edge?: ColorName }
@@ -10,7 +11,7 @@ export function stickerStyle({
   fill = 'white',
   edge = 'ink',
 }: StickerLook): StyleProp<ViewStyle> {
-  return [shapes[shape], { backgroundColor: colors[fill], borderColor: colors[edge] }]
+  return [styles[shape], backgroundColors[fill], borderColors[edge]]
 }
 
 /** The outlined surface that every card, row and tile is cut from. */
@@ -23,3 +24,5 @@ export default function Sticker({
 }: StickerLook & ViewProps): ReactNode {
   return <View style={[stickerStyle({ shape, fill, edge }), style]} {...rest} />
 }
+
+const styles = StyleSheet.create(shapes)

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { Text, type TextProps } from 'react-native'
-import { colors, type ColorName } from '../../theme/colors'
+import { StyleSheet, Text, type TextProps } from 'react-native'
+import type { ColorName } from '../../theme/colors'
+import { textColors } from '../../theme/colorStyles'
 import { voices, type VoiceName } from '../../theme/typography'
 
 export type WordsProps = TextProps & { voice?: VoiceName; color?: ColorName; centred?: boolean }
@@ -15,13 +16,12 @@ export default function Words({
   return (
     <Text
       maxFontSizeMultiplier={voices[voice].maxScale}
-      style={[
-        voices[voice].style,
-        { color: colors[color] },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[voices[voice].style, textColors[color], centred && styles.centred, style]}
       {...rest}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+})

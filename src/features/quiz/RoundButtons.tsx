@@ -1,24 +1,17 @@
 import type { ReactNode } from 'react'
 import ButtonRow from '../../components/ui/ButtonRow'
+import { drawHint } from '../../quiz/coaching'
 import type { Round } from '../../quiz/quiz'
 import { useHintPenalty } from '../../settings/settings'
 
 type Props = {
   round: Round
-  /** Whether there are hops for a second hint to draw. */
-  drawable: boolean
   onHint: () => void
   onCheck: () => void
   onNext: () => void
 }
 
-export default function RoundButtons({
-  round,
-  drawable,
-  onHint,
-  onCheck,
-  onNext,
-}: Props): ReactNode {
+export default function RoundButtons({ round, onHint, onCheck, onNext }: Props): ReactNode {
   const { question, hintStage, verdict } = round
   const penalty = useHintPenalty()
 
@@ -30,6 +23,7 @@ export default function RoundButtons({
       />
     )
   }
+  const offersSecondHint = hintStage === 1 && drawHint(question) !== null
   return (
     <ButtonRow
       stage={question.id}
@@ -39,8 +33,8 @@ export default function RoundButtons({
           tone: 'plain',
           icon: 'bulb',
           label: 'Hint',
-          note: hintNote(hintStage, penalty, drawable),
-          disabled: hintStage === (drawable ? 2 : 1),
+          note: getHintNote(hintStage === 0 && penalty, offersSecondHint),
+          disabled: hintStage > 0 && !offersSecondHint,
           share: 5,
           onPress: onHint,
         },
@@ -50,12 +44,8 @@ export default function RoundButtons({
   )
 }
 
-function hintNote(
-  stage: Round['hintStage'],
-  penalty: boolean,
-  drawable: boolean,
-): string | undefined {
-  if (stage === 0 && penalty) return 'halves the points'
-  if (stage === 1 && drawable) return 'show me more'
+function getHintNote(halvesPoints: boolean, offersSecondHint: boolean): string | undefined {
+  if (halvesPoints) return 'halves the points'
+  if (offersSecondHint) return 'show me more'
   return undefined
 }

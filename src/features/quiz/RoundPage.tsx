@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import Callout from '../../components/ui/Callout'
 import InlineError from '../../components/ui/InlineError'
@@ -6,17 +6,18 @@ import InView from '../../components/ui/InView'
 import Moving from '../../components/ui/Moving'
 import Scroller from '../../components/ui/Scroller'
 import { announce } from '../../lib/announce'
-import { coach } from '../../quiz/coaching'
+import { drawHint, drawQuestion } from '../../quiz/coaching'
 import { showHint, viewExplanation, type Round } from '../../quiz/quiz'
 import Page from '../page/Page'
 import Maths from '../series/Maths'
 import { speak, speakDrawing } from '../series/speech'
 import AnswerField from './AnswerField'
-import { feedbackOn, proclaim } from './feedback'
+import { getFeedback, proclaim } from './feedback'
 import Options from './Options'
 import QuestionCard from './QuestionCard'
 import RoundButtons from './RoundButtons'
 import { useAttempt } from './useAttempt'
+import { useRoundDrawing } from './useRoundDrawing'
 import VerdictNote from './VerdictNote'
 import VerdictStrip from './VerdictStrip'
 
@@ -25,48 +26,38 @@ type Props = { bar: ReactNode; rounds: Round[]; index: number; onNext: () => voi
 export default function RoundPage({ bar, rounds, index, onNext }: Props): ReactNode {
   const round = rounds[index]
   const { question, hintStage, verdict } = round
-  const coaching = useMemo(() => coach(question), [question])
-  const { asked, hinted, answered } = coaching
-  const attempt = useAttempt(question, (given) =>
-    proclaim(feedbackOn(given, question.answer, coaching)),
-  )
+  const drawing = useRoundDrawing(round)
+  const attempt = useAttempt(question, (result) => proclaim(getFeedback(question, result)))
   const hopsHinted = hintStage === 2 && !verdict
 
   useEffect(() => {
     // A screen reader stays on the button after Next, and would not find the question by itself.
-    if (index > 0)
-      announce(
-        `Question ${index + 1}. ${speak(question.prompt)} ${asked ? speakDrawing(asked) : ''}`,
-      )
-  }, [index, question, asked])
+    if (index === 0) return
+    const series = drawQuestion(question)
+    announce(
+      `Question ${index + 1}. ${speak(question.prompt)} ${series ? speakDrawing(series) : ''}`,
+    )
+  }, [index, question])
 
-  function hint(): void {
+  function handleHint(): void {
     Keyboard.dismiss()
     attempt.clearError()
     showHint()
-    announce(hintStage > 0 && hinted ? speakDrawing(hinted) : speak(question.hint))
+    const hintDrawing = hintStage > 0 && drawHint(question)
+    announce(hintDrawing ? speakDrawing(hintDrawing) : speak(question.hint))
   }
 
   return (
     <Page
       bar={bar}
       footer={
-        <RoundButtons
-          round={round}
-          drawable={hinted !== null}
-          onHint={hint}
-          onCheck={attempt.check}
-          onNext={onNext}
-        />
+        <RoundButtons round={round} onHint={handleHint} onCheck={attempt.check} onNext={onNext} />
       }
     >
       <Scroller key={index}>
         <VerdictStrip rounds={rounds} current={index} />
         <InView when={hopsHinted}>
-          <QuestionCard
-            prompt={question.prompt}
-            drawing={verdict ? answered : hopsHinted ? hinted : asked}
-          />
+          <QuestionCard prompt={question.prompt} drawing={drawing} />
         </InView>
         {question.answerType === 'choice' ? (
           <>
@@ -102,7 +93,7 @@ export default function RoundPage({ bar, rounds, index, onNext }: Props): ReactN
         )}
         {verdict && (
           <VerdictNote
-            feedback={feedbackOn(verdict, question.answer, coaching)}
+            feedback={getFeedback(question, verdict)}
             steps={question.steps}
             onExplain={() => viewExplanation(index)}
           />

@@ -1,6 +1,7 @@
 import { showToast } from '../../components/ui/toast'
 import { feelVerdict } from '../../lib/haptics'
-import type { Coaching } from '../../quiz/coaching'
+import type { Question } from '../../questions/question'
+import { explainSlip } from '../../quiz/coaching'
 import type { Verdict } from '../../quiz/quiz'
 import { showNumber } from '../../solver/numbers/show'
 import { speak } from '../series/speech'
@@ -8,16 +9,12 @@ import { lookOf, type VerdictLook } from './verdicts'
 
 export type Feedback = { correct: boolean; look: VerdictLook; title: string; slip: string | null }
 
-export function feedbackOn(
-  { given, correct }: Verdict,
-  answer: number,
-  coaching: Coaching,
-): Feedback {
+export function getFeedback(question: Question, { given, correct }: Verdict): Feedback {
   return {
     correct,
     look: lookOf(correct),
-    title: `${correct ? 'Yes, it’s' : 'The answer is'} ${showNumber(answer)}`,
-    slip: correct ? null : coaching.slipFor(given),
+    title: `${correct ? 'Yes, it’s' : 'The answer is'} ${showNumber(question.answer)}`,
+    slip: correct ? null : explainSlip(question, given),
   }
 }
 

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '../../components/ui/Button'
 import type { Question } from '../../questions/question'
-import { coach } from '../../quiz/coaching'
+import { drawAnswer, getSolverInput } from '../../quiz/coaching'
 import { space } from '../../theme/metrics'
 import SeriesDrawing from '../series/SeriesDrawing'
 import Steps from '../series/Steps'
@@ -10,18 +10,19 @@ import Steps from '../series/Steps'
 type Props = { question: Question; onSolve: (text: string) => void }
 
 export default function ReviewWorking({ question, onSolve }: Props): ReactNode {
-  const { answered, solverText } = useMemo(() => coach(question), [question])
+  const drawing = useMemo(() => drawAnswer(question), [question])
+  const solverInput = getSolverInput(question)
   return (
     <View style={styles.working}>
-      {answered && <SeriesDrawing drawing={answered} />}
+      {drawing && <SeriesDrawing drawing={drawing} />}
       <Steps steps={question.steps} />
-      {solverText && (
+      {solverInput && (
         <Button
           small
           tone="plain"
           icon="sparkles"
           label="Open in Solver"
-          onPress={() => onSolve(solverText)}
+          onPress={() => onSolve(solverInput)}
         />
       )}
     </View>

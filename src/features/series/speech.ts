@@ -4,6 +4,9 @@ const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹ⁿ⁺⁻⁽⁾'
 const LOWERED = '₀₁₂₃₄₅₆₇₈₉ₙ₊₋₍₎'
 const LEVEL = '0123456789n+−()'
 
+const SUBSCRIPTED_TERM = new RegExp(`a([${LOWERED}]+)`, 'g')
+const EXPONENT = new RegExp(`[${RAISED}]+`, 'g')
+
 const POWERS: Record<string, string> = { '²': ' squared', '³': ' cubed' }
 const NEIGHBOURS: Record<string, string> = {
   'ₙ₋₁': 'the term before',
@@ -29,13 +32,10 @@ function levelled(text: string, alphabet: string): string {
 export function speak(text: string): string {
   return text
     .replace(
-      new RegExp(`a([${LOWERED}]+)`, 'g'),
+      SUBSCRIPTED_TERM,
       (_, place: string) => ` ${NEIGHBOURS[place] ?? `term ${levelled(place, LOWERED)}`}`,
     )
-    .replace(
-      new RegExp(`[${RAISED}]+`, 'g'),
-      (power) => POWERS[power] ?? ` to the power ${levelled(power, RAISED)}`,
-    )
+    .replace(EXPONENT, (power) => POWERS[power] ?? ` to the power ${levelled(power, RAISED)}`)
     .replace(/(\d|\bn|\))!/g, '$1 factorial')
     .replace(/\(([^()]*[+−×·÷/][^()]*)\)/g, ' open bracket $1 close bracket ')
     .replace(/(^|\s)\?/g, '$1blank')
