@@ -44,6 +44,7 @@ module.exports = {
     ],
   },
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   web: { lang: 'en', favicon: './assets/favicon.png', themeColor: colors.paper },
   plugins: [
     [

@@ -19,6 +19,7 @@ export default function SolveList({ solves, onOpen }: Props): ReactNode {
           <SolveRow solve={item} onOpen={onOpen} onDelete={remove} />
         </Column>
       )}
+      initialNumToRender={6}
       windowSize={5}
       maxToRenderPerBatch={5}
       onEndReached={loadOlderSolves}
