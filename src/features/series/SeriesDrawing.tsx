@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import { memo, useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useColumnWidth } from '../../components/ui/useColumn'
 import type { Drawing } from '../../solver'
@@ -23,6 +23,8 @@ const CARD_INSET = shapes.card.borderWidth + space.lg - BLEED
 function SeriesDrawing({ drawing, headroom }: Props): ReactNode {
   const width = useColumnWidth() - 2 * CARD_INSET
   const { size, lines } = layOutSeries(drawing, width, Math.min(useTextScale(), growth.heading))
+  // Hops are most of a drawing's views and do not affect its layout, so they render after the rest.
+  const showsHops = useDeferredValue<Drawing | null>(drawing, null) === drawing
 
   const spare = width - Math.max(...lines.map(({ left, right }) => right - left))
 
@@ -44,15 +46,16 @@ function SeriesDrawing({ drawing, headroom }: Props): ReactNode {
           floor + size.tileHeight + (captioned ? size.labelFont * leading + space.hair : 0)
         return (
           <View key={index} style={{ width: right - left, height }}>
-            {arcs.map((part) => (
-              <HopArc
-                key={`${part.hop.row} ${part.hop.from}`}
-                part={part}
-                origin={left}
-                top={floor - (part.hop.row + 1) * hopHeight(size)}
-                size={size}
-              />
-            ))}
+            {showsHops &&
+              arcs.map((part) => (
+                <HopArc
+                  key={`${part.hop.row} ${part.hop.from}`}
+                  part={part}
+                  origin={left}
+                  top={floor - (part.hop.row + 1) * hopHeight(size)}
+                  size={size}
+                />
+              ))}
             {tiles.map((placed, place) => (
               <TermTile key={place} placed={placed} origin={left} top={floor} size={size} />
             ))}

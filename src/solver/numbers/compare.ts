@@ -14,8 +14,8 @@ export function same(a: number, b: number): boolean {
 export function difference(a: number, b: number): number {
   const rough = a - b
   if (rough === Math.floor(rough) || rough !== rough) return rough
-  const digits = 14 - Math.floor(Math.log10(Math.max(Math.abs(a), Math.abs(b))))
-  return Math.round(rough * 10 ** digits) / 10 ** digits
+  const scale = 10 ** (14 - Math.floor(Math.log10(Math.max(Math.abs(a), Math.abs(b)))))
+  return Math.round(rough * scale) / scale
 }
 
 /** In the search an unknown term is NaN, so whatever is worked out from it is unknown too. */

@@ -69,6 +69,8 @@ export function addTopLevelFits(state: SearchState): void {
     addConfirmedRule(state, fitShape(terms, lastThreeAdded))
   }
   if (allIntegers && (maxMagnitude > 9 || knownCount > 5)) {
-    for (const shape of digitShapes) addRule(state, fitShape(terms, shape))
+    for (const shape of digitShapes) {
+      if (shape.cost <= state.limits.shapeBudget) addRule(state, fitShape(terms, shape))
+    }
   }
 }
