@@ -43,8 +43,18 @@ function runOfTerms(formula: Formula): string | null {
   return `the ${formula.op === '+' ? 'sum' : 'product'} of the ${COUNTS[count]} before it`
 }
 
-function inWords(formula: Formula, notation: Notation): string {
-  if (formula.kind === 'move') return formula.move.words.replace('#', inWords(formula.of, notation))
+/** In "a plus b divided by 4" it is unclear what is divided, so the quotient becomes "1/4 of b". */
+function describeRightOperand(operand: Formula, notation: Notation): string {
+  if (operand.kind !== 'pair' || operand.op !== '÷' || operand.right.kind !== 'number') {
+    return describeFormula(operand, notation)
+  }
+  const share = operand.right.value === 2 ? 'half' : `1/${operand.right.value}`
+  return `${share} of ${describeFormula(operand.left, notation)}`
+}
+
+function describeFormula(formula: Formula, notation: Notation): string {
+  if (formula.kind === 'move')
+    return formula.move.words.replace('#', describeFormula(formula.of, notation))
   if (formula.kind !== 'pair') {
     if (formula.kind === 'earlier') return EARLIER[formula.value]
     return formula.kind === 'part' ? 'a changing number' : fixedText(formula.value, notation)
@@ -53,8 +63,8 @@ function inWords(formula: Formula, notation: Notation): string {
   if (run) return run
 
   const { op } = formula
-  const left = inWords(formula.left, notation)
-  const right = inWords(formula.right, notation)
+  const left = describeFormula(formula.left, notation)
+  const right = describeRightOperand(formula.right, notation)
   const isLong = formula.left.kind === 'pair' && !runOfTerms(formula.left)
   if (op === '^' && (right === '2' || right === '3')) {
     const power = right === '2' ? 'square' : 'cube'
@@ -83,7 +93,8 @@ const ORDERS: Partial<Record<Operator, string>> = {
 /** One turn's operation as an order: "add 3", or just "add" when the number changes. */
 function asOrder(formula: Formula, notation: Notation): string {
   if (formula.kind !== 'pair') return 'repeat the number'
-  const number = formula.right.kind === 'number' ? inWords(formula.right, notation) : 'a number'
+  const number =
+    formula.right.kind === 'number' ? describeFormula(formula.right, notation) : 'a number'
   return `${ORDERS[formula.op]} ${number}`
 }
 
@@ -94,17 +105,17 @@ export function method(working: Working): string {
   const last = formulas[formulas.length - 1]
   if (isGrouped(working)) {
     const size = COUNTS[formulas.length]
-    return `Cut the ${noun}s into groups of ${size}. The last of each group is ${inWords(last, notation)}`
+    return `Cut the ${noun}s into groups of ${size}. The last of each group is ${describeFormula(last, notation)}`
   }
   if (formulas.length > 1 && last.kind !== 'move') {
     return `From one ${noun} to the next, take turns to ${formulas.map((formula) => asOrder(formula, notation)).join(', then ')}`
   }
   if (rule.kind === 'chain' && rule.shape === gaps && last.kind === 'pair') {
-    if (inWords(last.right, notation) === '1')
+    if (describeFormula(last.right, notation) === '1')
       return `They count ${last.op === '+' ? 'up' : 'down'} in ones`
     const way = last.op === '+' ? 'more' : 'less'
-    return `Each ${noun} is ${inWords(last.right, notation)} ${way} than the one before`
+    return `Each ${noun} is ${describeFormula(last.right, notation)} ${way} than the one before`
   }
-  const ways = formulas.map((formula) => inWords(formula, notation))
+  const ways = formulas.map((formula) => describeFormula(formula, notation))
   return `Each ${noun} is${ways.length > 1 ? ', in turn,' : ''} ${ways.join(' and ')}`
 }
