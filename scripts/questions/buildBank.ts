@@ -5,7 +5,7 @@ import { formatSeries } from '../../src/quiz/coaching'
 import { lessonOn } from '../../src/solver'
 import { type Random, seededRandom } from '../lib/random'
 import { EASY } from './easy'
-import { type Puzzle, unfairness } from './fairness'
+import { type Puzzle, findUnfairness } from './fairness'
 import { HARD } from './hard'
 import { MEDIUM } from './medium'
 import { chooseWrongOptions } from './options'
@@ -57,7 +57,7 @@ function generateDrafts(recipe: Recipe, difficulty: Difficulty, usedKeys: Set<st
     const showsAnswer = recipe.kind !== 'cycle' && puzzle.terms.includes(puzzle.answer)
     if (showsAnswer || keys.some((key) => usedKeys.has(key))) continue
     const pattern = lessonOn(formatSeries(puzzle))?.pattern
-    if (pattern?.id !== recipe.kind || unfairness(puzzle)) continue
+    if (pattern?.id !== recipe.kind || findUnfairness(puzzle)) continue
     for (const key of keys) usedKeys.add(key)
     drafts.push({ ...puzzle, kind: recipe.kind, hint: pattern.hint, steps: pattern.steps })
   }

@@ -3,7 +3,7 @@ import { containsNumber, drawHint, formatSeries } from '../../src/quiz/coaching'
 import { lessonOn } from '../../src/solver'
 import { findFits } from '../../src/solver/findFits'
 import { same } from '../../src/solver/numbers/compare'
-import { termAt } from '../../src/solver/rules/rule'
+import { getTermAt } from '../../src/solver/rules/rule'
 import { getMaxAcceptedCost, runDeepSearch } from '../../src/solver/search/deepSearch'
 
 export type Puzzle = Pick<Question, 'difficulty' | 'prompt' | 'terms' | 'answer'> & {
@@ -24,12 +24,12 @@ export function acceptedAnswers({ terms, blankIndex }: Puzzle): { value: number;
     ...findFits(series).map((fit) => fit.rule),
     ...runDeepSearch(series, getMaxAcceptedCost(series), Infinity),
   ]
-    .map((rule) => ({ value: termAt(rule, blankIndex), cost: rule.cost }))
+    .map((rule) => ({ value: getTermAt(rule, blankIndex), cost: rule.cost }))
     .filter(({ value }) => Number.isFinite(value))
 }
 
 /** Why a puzzle may not be asked, or null if it is fair. */
-export function unfairness(puzzle: Puzzle): string | null {
+export function findUnfairness(puzzle: Puzzle): string | null {
   const { difficulty, terms, answer } = puzzle
   const all = [...terms, answer]
   if (all.some((term) => !Number.isInteger(term) || Math.abs(term) > LARGEST[difficulty])) {

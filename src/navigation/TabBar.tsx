@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Icon, { type IconName } from '../components/ui/Icon'
 import Moving from '../components/ui/Moving'
-import { stickerStyle } from '../components/ui/Sticker'
+import { getStickerStyle } from '../components/ui/Sticker'
 import Tappable from '../components/ui/Tappable'
 import Words from '../components/ui/Words'
 import { colors } from '../theme/colors'
@@ -35,7 +35,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               <View style={styles.perch}>
                 <Moving
                   motion={active ? 'rise' : undefined}
-                  style={active && [stickerStyle({ shape: 'chip', fill: 'gold' }), styles.disc]}
+                  style={active && [getStickerStyle({ shape: 'chip', fill: 'gold' }), styles.disc]}
                 >
                   <Icon name={icons[name]} size="lg" color={color} />
                 </Moving>

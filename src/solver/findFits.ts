@@ -1,7 +1,7 @@
 import { fitArithmetic } from './detect/basics'
 import { detect, DETECTORS, type Fit } from './detect/detectors'
-import { difference, isBlank, same } from './numbers/compare'
-import { chain, constant, type Rule, termAt } from './rules/rule'
+import { getDifference, isBlank, same } from './numbers/compare'
+import { chain, constant, type Rule, getTermAt } from './rules/rule'
 import { isLikelyTypo } from './search/corrections'
 import { getMaxAcceptedCost, runDeepSearch } from './search/deepSearch'
 import { splitRoots } from './search/guessPowers'
@@ -23,7 +23,7 @@ function getPrecedence({ detector }: Fit): number {
 /** The named detectors need every term, so they run on each value that `suggestions` give the blank. */
 function detectWithBlank(terms: number[], blankIndex: number, suggestions: Rule[]): Fit[] {
   const knownCount = terms.length - 1
-  const values = new Set(suggestions.map((rule) => difference(termAt(rule, blankIndex), 0)))
+  const values = new Set(suggestions.map((rule) => getDifference(getTermAt(rule, blankIndex), 0)))
   return Array.from(values)
     .flatMap((value) => detect(terms.map((term, i) => (i === blankIndex ? value : term))))
     .filter(({ rule, detector }) => rule.spare > 1 || detector?.thinOn === knownCount)
@@ -76,6 +76,6 @@ export function findFits(terms: number[]): Fit[] {
   const answerIndex = hasBlank ? blankIndex : terms.length
   const isOverruled =
     deepRule.cost < thinRule.cost + THIN_FIT_COST &&
-    !same(termAt(deepRule, answerIndex), termAt(thinRule, answerIndex))
+    !same(getTermAt(deepRule, answerIndex), getTermAt(thinRule, answerIndex))
   return isOverruled ? [...deepFits, ...thinFits] : [...thinFits, ...deepFits]
 }

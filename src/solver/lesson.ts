@@ -1,5 +1,5 @@
 import { findAnswers } from './answers'
-import { describe } from './explain/pattern'
+import { describeAnswer } from './explain/pattern'
 import { workThrough } from './explain/working'
 import { readSeries } from './reading/readSeries'
 import { findSlips } from './slips/findSlips'
@@ -16,7 +16,7 @@ export function lessonOn(text: string): Lesson | null {
   const shortened = workThrough(working.rule, { ...working, standings })
   return {
     answer: working.values[asked].value.valueOf(),
-    pattern: describe({ ...answer, working: shortened, ends: false }),
+    pattern: describeAnswer({ ...answer, working: shortened, ends: false }),
     slips: findSlips(working, asked),
   }
 }

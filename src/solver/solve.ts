@@ -1,7 +1,7 @@
 import { findAnswers, numbersOf } from './answers'
 import { showTerm } from './explain/answer'
 import { nameOf } from './explain/naming'
-import { describe } from './explain/pattern'
+import { describeAnswer } from './explain/pattern'
 import { readSeries } from './reading/readSeries'
 import { findSuspect } from './suspect'
 import type { Refusal, Solution } from './types'
@@ -14,7 +14,7 @@ export function solve(text: string): Solution | Refusal {
   if ('error' in reading) return reading
   const texts = reading.terms.map((term) => (term ? showTerm(term) : '?'))
   const { distinct, aliases } = findAnswers(reading, 1 + MOST_RIVALS)
-  const [pattern = null, ...alsoFits] = distinct.map(describe)
+  const [pattern = null, ...alsoFits] = distinct.map(describeAnswer)
   return {
     terms: reading.terms.map((term) => term && term.value),
     shown: texts.join(', '),

@@ -18,7 +18,7 @@ export const growth = { reading: 2, heading: 1.5, pinned: 1.3 } as const
 
 type Voice = { style: TextStyle; fontSize: number; maxScale: number }
 
-function voice(
+function createVoice(
   fontFamily: FontName,
   fontSize: number,
   lineHeight: number,
@@ -34,27 +34,27 @@ function voice(
 
 // Nunito has no ₙ ₋ ₊ ⁿ, so whatever the solver or a question says takes one of the Inter voices.
 export const voices = {
-  score: voice('Nunito_900Black', 60, 70, growth.pinned),
-  title: voice('Nunito_900Black', 29, 36, growth.pinned, { letterSpacing: -0.6 }),
-  heading: voice('Nunito_900Black', 22, 28, growth.heading),
-  bar: voice('Nunito_900Black', 22, 28, growth.pinned),
-  button: voice('Nunito_900Black', 18, 24, growth.pinned),
-  strong: voice('Nunito_900Black', 17, 23, growth.reading),
-  label: voice('Nunito_800ExtraBold', 15, 20, growth.reading),
-  tag: voice('Nunito_800ExtraBold', 14, 18, growth.pinned),
-  body: voice('Nunito_600SemiBold', 16, 22, growth.reading),
-  note: voice('Nunito_600SemiBold', 13, 18, growth.reading),
-  overline: voice('JetBrainsMono_600SemiBold', 11, 16, growth.heading, {
+  score: createVoice('Nunito_900Black', 60, 70, growth.pinned),
+  title: createVoice('Nunito_900Black', 29, 36, growth.pinned, { letterSpacing: -0.6 }),
+  heading: createVoice('Nunito_900Black', 22, 28, growth.heading),
+  bar: createVoice('Nunito_900Black', 22, 28, growth.pinned),
+  button: createVoice('Nunito_900Black', 18, 24, growth.pinned),
+  strong: createVoice('Nunito_900Black', 17, 23, growth.reading),
+  label: createVoice('Nunito_800ExtraBold', 15, 20, growth.reading),
+  tag: createVoice('Nunito_800ExtraBold', 14, 18, growth.pinned),
+  body: createVoice('Nunito_600SemiBold', 16, 22, growth.reading),
+  note: createVoice('Nunito_600SemiBold', 13, 18, growth.reading),
+  overline: createVoice('JetBrainsMono_600SemiBold', 11, 16, growth.heading, {
     letterSpacing: 1.6,
     textTransform: 'uppercase',
   }),
-  figure: voice('Inter_700Bold', 24, 30, growth.heading),
-  number: voice('Inter_700Bold', 19, 26, growth.heading),
-  rule: voice('Inter_700Bold', 17, 24, growth.heading),
-  series: voice('Inter_700Bold', 15, 21, growth.reading),
-  working: voice('Inter_500Medium', 15, 22, growth.reading),
-  detail: voice('Inter_500Medium', 13, 18, growth.reading),
-  mark: voice('Inter_700Bold', 12, 16, growth.pinned),
+  figure: createVoice('Inter_700Bold', 24, 30, growth.heading),
+  number: createVoice('Inter_700Bold', 19, 26, growth.heading),
+  rule: createVoice('Inter_700Bold', 17, 24, growth.heading),
+  series: createVoice('Inter_700Bold', 15, 21, growth.reading),
+  working: createVoice('Inter_500Medium', 15, 22, growth.reading),
+  detail: createVoice('Inter_500Medium', 13, 18, growth.reading),
+  mark: createVoice('Inter_700Bold', 12, 16, growth.pinned),
 }
 
 export type VoiceName = keyof typeof voices

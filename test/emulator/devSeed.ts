@@ -8,7 +8,7 @@ import { type Row, seedQuestions } from './seed'
  * The bundled bank as an editor would have entered it. Every tenth Medium row is malformed and the
  * rows come in whole tens, so any ten in a row, wrapped around or not, hold exactly one bad row.
  */
-function levelRows(difficulty: Difficulty): Row[] {
+function createLevelRows(difficulty: Difficulty): Row[] {
   const bank = spreadKinds(bundledQuestions(difficulty))
   const questions = bank.slice(bank.length % QUIZ_LENGTH)
   return questions.map(({ source: _source, ...fields }, index) => ({
@@ -20,5 +20,5 @@ function levelRows(difficulty: Difficulty): Row[] {
 }
 
 export function seedDevProject(projectId = DEV_PROJECT): Promise<void> {
-  return seedQuestions(projectId, DIFFICULTIES.flatMap(levelRows))
+  return seedQuestions(projectId, DIFFICULTIES.flatMap(createLevelRows))
 }

@@ -3,7 +3,7 @@ import { DIFFICULTIES } from '../../../src/questions/question'
 import { containsNumber, drawHint, explainSlip, formatSeries } from '../../../src/quiz/coaching'
 import { solve } from '../../../src/solver'
 import { buildBank } from '../buildBank'
-import { acceptedAnswers, unfairness } from '../fairness'
+import { acceptedAnswers, findUnfairness } from '../fairness'
 import { luck, TRICKS } from '../tricks'
 
 const MAX_GUESSING_SCORE = 0.35
@@ -68,7 +68,7 @@ describe.each([
   })
 
   test('passes the fairness checks', () => {
-    expect(questions.map(unfairness).filter(Boolean)).toEqual([])
+    expect(questions.map(findUnfairness).filter(Boolean)).toEqual([])
   })
 
   test('has no wrong option that follows from an accepted rule', () => {

@@ -7,7 +7,7 @@ import { voices } from '../../theme/typography'
 import InlineError from './InlineError'
 import InView from './InView'
 import Moving from './Moving'
-import { stickerStyle } from './Sticker'
+import { getStickerStyle } from './Sticker'
 
 type Props = TextInputProps & {
   ref?: Ref<TextInput>
@@ -37,7 +37,7 @@ export default function Field({
       <Moving
         motion={motion}
         style={[
-          stickerStyle({ shape: 'row', fill, edge: error ? 'wrong' : restingEdge }),
+          getStickerStyle({ shape: 'row', fill, edge: error ? 'wrong' : restingEdge }),
           styles.box,
         ]}
       >

@@ -6,7 +6,7 @@ import { shapes, type ShapeName } from '../../theme/metrics'
 
 export type StickerLook = { shape: ShapeName; fill?: ColorName; edge?: ColorName }
 
-export function stickerStyle({
+export function getStickerStyle({
   shape,
   fill = 'white',
   edge = 'ink',
@@ -22,7 +22,7 @@ export default function Sticker({
   style,
   ...rest
 }: StickerLook & ViewProps): ReactNode {
-  return <View style={[stickerStyle({ shape, fill, edge }), style]} {...rest} />
+  return <View style={[getStickerStyle({ shape, fill, edge }), style]} {...rest} />
 }
 
 const styles = StyleSheet.create(shapes)

@@ -9,7 +9,7 @@ import {
 import Animated from 'react-native-reanimated'
 import { size, stroke } from '../../theme/metrics'
 import { useMotions, type MotionName } from '../../theme/motion'
-import { stickerStyle, type StickerLook } from './Sticker'
+import { getStickerStyle, type StickerLook } from './Sticker'
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable)
 
@@ -31,7 +31,7 @@ export default function Tappable({ shape, fill, edge, motion, style, ...rest }: 
       onPressOut={() => setHeld(false)}
       style={[
         styles.target,
-        shape && stickerStyle({ shape, fill, edge }),
+        shape && getStickerStyle({ shape, fill, edge }),
         style,
         motions.respond,
         motion && motions[motion],

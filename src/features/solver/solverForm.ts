@@ -40,7 +40,7 @@ export function showSeries(text: string): Solution | null {
   }
   useSolverForm.setState(({ turn }) => ({ text, error: null, solution: outcome, turn: turn + 1 }))
   Keyboard.dismiss()
-  announce(speak(summary(outcome)))
+  announce(speak(summariseSolution(outcome)))
   return outcome
 }
 
@@ -49,7 +49,7 @@ export function solveSeries(text: string): void {
   if (solution) saveSolve(text, solution)
 }
 
-function summary({ pattern }: Solution): string {
+function summariseSolution({ pattern }: Solution): string {
   if (!pattern) return NO_PATTERN
   return [pattern.name, ...getAnswers(pattern).map(({ name, terms }) => `${name}: ${terms}`)].join(
     '. ',

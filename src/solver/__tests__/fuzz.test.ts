@@ -7,6 +7,8 @@ import { integer, SEEDED } from './support'
 
 const INVALID_VALUE = /NaN|Infinity|[-−]0(?![.\d])|'[^'\n]*\b(undefined|null)\b[^'\n]*'/
 
+const serialise = (value) => inspect(value, { depth: null, compact: false })
+
 const terms = [
   integer(-2, 3),
   integer(-1e12, 1e12),
@@ -36,10 +38,19 @@ describe.each([
   ])('for %s', (_, arbitrary) => {
     fc.assert(
       fc.property(arbitrary, (series) => {
-        const output = inspect(run(series.join(', ')), { depth: null, compact: false })
-        expect(output).not.toMatch(INVALID_VALUE)
+        expect(serialise(run(series.join(', ')))).not.toMatch(INVALID_VALUE)
       }),
       { ...SEEDED, numRuns: 600 },
     )
+  })
+
+  test.each([
+    ['a divisor reaches zero with rounding error', '24, ?, 18, 27, 81'],
+    ['zero is typed as a fraction', '-1/4, 1/4, 0/1, 0/3'],
+    ['the denominators run out of primes', '11/13, 9/11, ?, 1, 1, 1/2'],
+    ['a strand has two seeds', '-2, 2, 1, 2, 2, 2, -2'],
+    ['a hop subtracts zero', '89, 73, 82, 78'],
+  ])('when %s', (_, text) => {
+    expect(serialise(run(text))).not.toMatch(INVALID_VALUE)
   })
 })

@@ -67,6 +67,10 @@ test('a rule that would divide by zero predicts fewer than three terms, and says
   expect(steps.at(-1)).toMatch(/the series ends there/)
 })
 
+test('concatenated numbers end before one turns negative', () => {
+  expect(solveSeries('517, 414, 311, 28, 15').pattern.next).toEqual([2])
+})
+
 test('the support counts the terms that confirm the rule', () => {
   expect(solveSeries('3, 7, 11, 15, 19').pattern.support).toBe('Confirmed by 3 terms')
 })

@@ -1,6 +1,7 @@
 import { lastTwoMixed } from '../catalogue/combined'
 import { divisors, gaps, multiplyThenAdd, ratios } from '../catalogue/hops'
-import { countKnown, difference, isBlank, knownFrom, same } from '../numbers/compare'
+import { countKnown, getDifference, isBlank, knownFrom, same } from '../numbers/compare'
+import { convertBigInt } from '../numbers/fractions'
 import { evaluate, type EvaluationContext } from '../rules/formula'
 import { type Chain, chain, fitChain, constant, type Rule } from '../rules/rule'
 import type { Shape } from '../rules/shape'
@@ -31,13 +32,13 @@ export function fitArithmetic(terms: number[]): Rule | null {
   const first = knownFrom(terms, 0)
   const second = knownFrom(terms, first + 1)
   if (second >= terms.length || terms[first] === terms[second]) return null
-  const step = difference(terms[second], terms[first]) / (second - first)
+  const step = getDifference(terms[second], terms[first]) / (second - first)
   for (let i = second + 1, last = second; i < terms.length; i++) {
     if (isBlank(terms[i])) continue
-    if (!same(difference(terms[i], terms[last]), step * (i - last))) return null
+    if (!same(getDifference(terms[i], terms[last]), step * (i - last))) return null
     last = i
   }
-  return counting(difference(terms[first], step * first), step, countKnown(terms) - 2)
+  return counting(getDifference(terms[first], step * first), step, countKnown(terms) - 2)
 }
 
 export function fitGeometric(terms: number[]): Rule | null {
@@ -63,10 +64,10 @@ function interpolate(terms: number[], degree: number): number[] {
     for (let span = 1; span <= degree; span++) {
       for (let i = 0; i + span <= degree; i++) {
         const [from, to] = [points[i], points[i + span]]
-        level[i] += (difference(level[i + 1], level[i]) * (at - from)) / (to - from)
+        level[i] += (getDifference(level[i + 1], level[i]) * (at - from)) / (to - from)
       }
     }
-    return difference(level[0], 0)
+    return getDifference(level[0], 0)
   })
 }
 
@@ -76,7 +77,7 @@ export function fitPolynomial(terms: number[], degree: number): Rule | null {
   const known = countKnown(terms)
   if (known <= degree) return null
   const filled = known < terms.length ? interpolate(terms, degree) : terms
-  const steps = filled.slice(1).map((term, i) => difference(term, filled[i]))
+  const steps = filled.slice(1).map((term, i) => getDifference(term, filled[i]))
   const inner = fitPolynomial(steps, degree - 1)
   return inner && chain(gaps, [filled[0]], [inner], known - degree - 1)
 }
@@ -84,15 +85,16 @@ export function fitPolynomial(terms: number[], degree: number): Rule | null {
 /** A shape whose side series, if it has any, are already settled. */
 export function fitShape(terms: number[], shape: Shape, numbers: number[] = []): Chain | null {
   const { formulas, order } = shape
-  const place: EvaluationContext = {
+  const context: EvaluationContext = {
     terms,
     termIndex: order,
     parts: numbers.map((value) => [value]),
     partIndex: 0,
   }
-  for (; place.termIndex < terms.length; place.termIndex++) {
-    const made = evaluate(formulas[(place.termIndex - order) % formulas.length], place)
-    if (!same(terms[place.termIndex], made) && !isBlank(terms[place.termIndex] + made)) return null
+  for (; context.termIndex < terms.length; context.termIndex++) {
+    const made = evaluate(formulas[(context.termIndex - order) % formulas.length], context)
+    if (!same(terms[context.termIndex], made) && !isBlank(terms[context.termIndex] + made))
+      return null
   }
   const spare = countKnown(terms) - order - numbers.length
   const sides = numbers.map((value) => constant(value))
@@ -107,22 +109,25 @@ function solveTwo(terms: number[], order: 1 | 2): number[] | null {
     if (isBlank(terms[i] + terms[i - 1] + other)) continue
     if (first < 0) first = i
     const firstOther = order === 1 ? 1 : terms[first - 2]
-    const determinant = cross(terms[first - 1], other, terms[i - 1], firstOther)
+    const determinant = getDeterminant(terms[first - 1], other, terms[i - 1], firstOther)
     if (determinant === 0) continue
     return [
-      difference(cross(terms[first], other, terms[i], firstOther) / determinant, 0),
-      difference(cross(terms[first - 1], terms[i], terms[i - 1], terms[first]) / determinant, 0),
+      getDifference(getDeterminant(terms[first], other, terms[i], firstOther) / determinant, 0),
+      getDifference(
+        getDeterminant(terms[first - 1], terms[i], terms[i - 1], terms[first]) / determinant,
+        0,
+      ),
     ]
   }
   return null
 }
 
 /** `a·b − c·d`, kept exact when whole products outgrow a plain number. */
-function cross(a: number, b: number, c: number, d: number): number {
+function getDeterminant(a: number, b: number, c: number, d: number): number {
   if (Math.abs(a * b) > Number.MAX_SAFE_INTEGER && [a, b, c, d].every(Number.isInteger)) {
-    return Number(BigInt(a) * BigInt(b) - BigInt(c) * BigInt(d))
+    return convertBigInt(BigInt(a) * BigInt(b) - BigInt(c) * BigInt(d))
   }
-  return difference(a * b, c * d)
+  return getDifference(a * b, c * d)
 }
 
 export function fitFirstOrder(terms: number[]): Chain | null {

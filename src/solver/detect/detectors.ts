@@ -1,7 +1,7 @@
 import { lastThreeAdded, lastTwoAdded } from '../catalogue/combined'
 import { addDigitSum } from '../catalogue/digits'
 import { minusFirst, plusFirst, ratios } from '../catalogue/hops'
-import { difference, same } from '../numbers/compare'
+import { getDifference, same } from '../numbers/compare'
 import { getStrandsCost } from '../rules/cost'
 import { chain, constant, type Rule, strandOf, generateTerms, interleaveRules } from '../rules/rule'
 import {
@@ -62,7 +62,7 @@ function growing(rule: Rule | null, termCount: number): Rule | null {
   if (rule?.kind !== 'chain') return null
   const [first, second] = generateTerms(rule.parts[0], 2)
   if (termCount > 3) return second > first ? rule : null
-  return same(difference(second, first), 1) ? { ...rule, spare: 1 } : null
+  return same(getDifference(second, first), 1) ? { ...rule, spare: 1 } : null
 }
 
 function fitGrowingFactor(terms: number[]): Rule | null {
@@ -73,7 +73,7 @@ function fitGrowingFactor(terms: number[]): Rule | null {
 }
 
 function fitShiftedSquares(terms: number[]): Rule | null {
-  const base = (difference(terms[1], terms[0]) - 1) / 2
+  const base = (getDifference(terms[1], terms[0]) - 1) / 2
   const fits = Number.isInteger(base) && base >= 0 && base <= 1e7 && base * base !== terms[0]
   return fits ? fitPowers(terms, 2, base) : null
 }

@@ -1,7 +1,7 @@
 import { Fraction } from 'fraction.js'
 
 import { toFraction } from '../numbers/fractions'
-import { type Notation, write } from '../numbers/show'
+import { type Notation, formatFraction } from '../numbers/show'
 import type { Formula, Leaf, Operator } from '../rules/formula'
 import { applyMove } from '../rules/moves'
 
@@ -12,7 +12,7 @@ export type Exact = { value: Fraction; text: string; rounded: boolean }
 export type Scope = { notation: Notation; lookUp: (leaf: Leaf) => Exact }
 
 export function exact(value: Fraction, notation: Notation): Exact {
-  const { text, rounded } = write(value, notation)
+  const { text, rounded } = formatFraction(value, notation)
   return { value, text, rounded }
 }
 

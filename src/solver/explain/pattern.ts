@@ -12,11 +12,11 @@ function support(spare: number): string {
 }
 
 /** Everything that the learner is shown about one answer. */
-export function describe(answer: Answer): Pattern {
+export function describeAnswer(answer: Answer): Pattern {
   const { working, detector } = answer
   const { rule, values, standings, sides } = working
   const identity = identify(working)
-  const next = values.filter((_, at) => standings[at] === 'ahead')
+  const next = values.filter((_, index) => standings[index] === 'ahead')
   const blankIndex = standings.indexOf('hidden')
   const steps = writeSteps(working)
   if (detector?.note) steps.unshift(detector.note)

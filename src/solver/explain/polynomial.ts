@@ -1,7 +1,7 @@
 import { Fraction } from 'fraction.js'
 
 import { gaps } from '../catalogue/hops'
-import { type Notation, superscript, write } from '../numbers/show'
+import { type Notation, superscript, formatFraction } from '../numbers/show'
 import type { Rule } from '../rules/rule'
 import { GRIP, type Piece } from './print'
 import type { Working } from './working'
@@ -23,7 +23,7 @@ function coefficients(values: Fraction[], from: number): Fraction[] {
 function printPowers(all: Fraction[], notation: Notation): Piece {
   const terms = all.flatMap((coefficient, power) => {
     if (coefficient.n === 0n) return []
-    const size = write(coefficient.abs(), notation).text
+    const size = formatFraction(coefficient.abs(), notation).text
     const n = power > 1 ? `n${superscript(String(power))}` : 'n'.repeat(power)
     return `${coefficient.s < 0n ? '−' : '+'} ${size === '1' && n ? '' : size}${n}`
   })

@@ -45,9 +45,10 @@ function firstHops(working: Working, count: number): string | null {
   return labels.includes(null) ? null : `${labels.join(', ')}, …`
 }
 
-function strandText(strand: Working): string {
+function describeStrand(strand: Working): string {
   if (strand.rule.kind === 'constant') return `always ${strand.values[0].text}`
   const hop =
+    strand.order === 1 &&
     strand.sides.length === 0 &&
     strand.rule.kind === 'chain' &&
     strand.rule.parts.length > 0 &&
@@ -79,7 +80,7 @@ export function writeRule(working: Working): string {
   if (rule.kind === 'strands') {
     if (isCycle(working)) return `Repeat ${sides.map((side) => side.values[0].text).join(', ')}`
     const places = sides.length === 2 ? ['odd places', 'even places'] : ORDINALS
-    return capitalised(sides.map((side, i) => `${places[i]}: ${strandText(side)}`).join('; '))
+    return capitalised(sides.map((side, i) => `${places[i]}: ${describeStrand(side)}`).join('; '))
   }
   if (rule.kind !== 'chain') return `aₙ = ${values[0].text}`
   if (hasSigns(rule)) {

@@ -6,13 +6,13 @@ export function opposite(op: '+' | '−'): Operator {
 }
 
 /** A sum as a person would write it: no `+ 0` or `× 1`, `− 3` for `+ −3`, `÷ 3` for `× 1/3`. */
-function plainPair(left: Formula, op: Operator, right: Formula): Formula {
+function simplifyPair(left: Formula, op: Operator, right: Formula): Formula {
   const adds = op === '+' || op === '−'
   if (op === '+' && left.kind === 'number' && left.value === 0) return right
   if (adds && right.kind === 'pair' && right.right.kind === 'number' && right.right.value < 0) {
     if (right.op === '×' || right.op === '÷') {
       const size = { ...right.right, value: -right.right.value }
-      return pair(left, opposite(op), plainPair(right.left, right.op, size))
+      return pair(left, opposite(op), simplifyPair(right.left, right.op, size))
     }
   }
   if (right.kind !== 'number') return pair(left, op, right)
@@ -20,9 +20,8 @@ function plainPair(left: Formula, op: Operator, right: Formula): Formula {
   if (adds) return value === 0 ? left : pair(left, value < 0 ? opposite(op) : op, Math.abs(value))
   if (op !== '×' && op !== '÷') return pair(left, op, right)
   if (value === 1) return left
-  if (value === 0) return right
   const divisor = Math.round(1 / value)
-  const divides = op === '×' && Math.abs(divisor) > 1 && same(divisor, 1 / value)
+  const divides = op === '×' && value !== 0 && Math.abs(divisor) > 1 && same(divisor, 1 / value)
   return divides ? pair(left, '÷', divisor) : pair(left, op, right)
 }
 
@@ -30,7 +29,7 @@ function plainPair(left: Formula, op: Operator, right: Formula): Formula {
 export function simplify(formula: Formula, replace: (part: number) => Formula): Formula {
   switch (formula.kind) {
     case 'pair':
-      return plainPair(
+      return simplifyPair(
         simplify(formula.left, replace),
         formula.op,
         simplify(formula.right, replace),

@@ -133,7 +133,7 @@ function writeObservations(working: Working, isTopLevel: boolean): string[] {
   const dividesByZero =
     idea.measure?.kind === 'pair' &&
     idea.measure.op === '÷' &&
-    getValueTexts(working, 'seen').includes('0')
+    values.some(({ value }, index) => working.standings[index] === 'seen' && value.equals(0))
   const usableIdea = dividesByZero ? { ...idea, lead: '', measure: undefined } : idea
   return [...note, ...writeDerivation(working, usableIdea)]
 }

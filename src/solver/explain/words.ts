@@ -1,6 +1,6 @@
 import { gaps } from '../catalogue/hops'
 import { toFraction } from '../numbers/fractions'
-import { type Notation, write } from '../numbers/show'
+import { type Notation, formatFraction } from '../numbers/show'
 import { type Formula, leavesOf, type Operator } from '../rules/formula'
 import { hasSigns, isGrouped, type Working } from './working'
 
@@ -28,7 +28,7 @@ export function capitalised(text: string): string {
 }
 
 export function fixedText(value: number, notation: Notation): string {
-  return write(toFraction(value), notation).text
+  return formatFraction(toFraction(value), notation).text
 }
 
 /** "the sum of the two before it", for a formula that joins the last few terms in one way. */

@@ -10,12 +10,12 @@ export function same(a: number, b: number): boolean {
   return apart <= Math.abs(a) * (apart <= TOLERANCE ? 1e-6 : 5e-16)
 }
 
-/** `a − b` without the dust that cancelling leaves: 1000000.2 − 1000000.1 is exactly 0.1. */
-export function difference(a: number, b: number): number {
-  const rough = a - b
-  if (rough === Math.floor(rough) || rough !== rough) return rough
+/** `a − b` without floating-point cancellation error: 1000000.2 − 1000000.1 is exactly 0.1. */
+export function getDifference(a: number, b: number): number {
+  const unrounded = a - b
+  if (unrounded === Math.floor(unrounded) || unrounded !== unrounded) return unrounded
   const scale = 10 ** (14 - Math.floor(Math.log10(Math.max(Math.abs(a), Math.abs(b)))))
-  return Math.round(rough * scale) / scale
+  return Math.round(unrounded * scale) / scale
 }
 
 /** In the search an unknown term is NaN, so whatever is worked out from it is unknown too. */

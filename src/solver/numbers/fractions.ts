@@ -59,7 +59,11 @@ export function toFraction(value: number): Fraction {
   return scale.mul(BigInt(digits)).mul(Math.sign(value))
 }
 
-/** Converts through strings, because Hermes 0.12 converts a BigInt over 64 bits incorrectly. */
+/** Goes through a string, because `Number(value)` is wrong on Hermes 0.12 above 64 bits. */
+export function convertBigInt(value: bigint): number {
+  return Number(String(value))
+}
+
 export function toNumber({ s, n, d }: Fraction): number {
-  return Number(String(s * n)) / Number(String(d))
+  return convertBigInt(s * n) / convertBigInt(d)
 }

@@ -34,12 +34,12 @@ function writeExactly(top: bigint, bottom: bigint, notation: Notation): string |
 }
 
 /** A number as the learner sees it: exact where that is readable, and scientific above 10¹⁵. */
-export function write(value: Fraction, notation: Notation): Written {
+export function formatFraction(value: Fraction, notation: Notation): Written {
   const exact = writeExactly(value.n, value.d, notation)
   const size = exact ?? writeRounded(Math.abs(toNumber(value)))
   return { text: value.s < 0n && value.n !== 0n ? `−${size}` : size, rounded: exact === null }
 }
 
 export function showNumber(value: number): string {
-  return write(toFraction(value), 'decimals').text
+  return formatFraction(toFraction(value), 'decimals').text
 }

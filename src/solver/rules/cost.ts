@@ -1,4 +1,4 @@
-import { difference, isBlank } from '../numbers/compare'
+import { getDifference, isBlank } from '../numbers/compare'
 import { toLowestTerms } from '../numbers/fractions'
 
 // Every cost is a description length, roughly in bits.
@@ -37,7 +37,7 @@ export function getPrefixCosts(terms: number[]): number[] {
   let previous = 0
   for (let i = 0; i < terms.length; i++) {
     if (!isBlank(terms[i])) {
-      const gapCost = GAP_ENCODING_COST + getTermCost(difference(terms[i], previous))
+      const gapCost = GAP_ENCODING_COST + getTermCost(getDifference(terms[i], previous))
       total += Math.min(getTermCost(terms[i]), gapCost)
       previous = terms[i]
     }

@@ -1,4 +1,4 @@
-import { difference, isBlank } from '../numbers/compare'
+import { getDifference, isBlank, TOLERANCE } from '../numbers/compare'
 import { applyMove, type Move } from './moves'
 
 /** `/` is a fraction bar, and `|` writes two numbers side by side. */
@@ -13,7 +13,7 @@ export type Formula =
   | { kind: 'pair'; op: Operator; left: Formula; right: Formula }
   | { kind: 'move'; move: Move; of: Formula }
 
-/** Where a formula is worked: for `terms[at]`, with each side series at `partsAt`. */
+/** A formula is evaluated for `terms[termIndex]`, with each side series at `partIndex`. */
 export type EvaluationContext = {
   terms: number[]
   termIndex: number
@@ -48,6 +48,7 @@ export function operatorOn(formula: Formula, index: number): Operator | null {
 /** By repeated multiplication, because `**` rounds differently from one engine to the next. */
 export function raise(base: number, exponent: number): number {
   if (isBlank(exponent)) return exponent
+  if (!Number.isFinite(base)) return base
   if (!Number.isInteger(exponent) || Math.abs(exponent) > 64) return Infinity
   if (base === 0 && exponent === 0) return Infinity
   let power = 1
@@ -55,22 +56,28 @@ export function raise(base: number, exponent: number): number {
   return exponent < 0 ? 1 / power : power
 }
 
+/** Non-finite if `divisor` is undefined (infinite), zero, or the rounding residue of a zero. */
+function divide(dividend: number, divisor: number): number {
+  const isInvalid = Math.abs(divisor) < TOLERANCE || Math.abs(divisor) === Infinity
+  return isInvalid ? Infinity : dividend / divisor
+}
+
 function applyOperator(left: number, op: Operator, right: number): number {
   switch (op) {
     case '+':
-      return difference(left, -right)
+      return getDifference(left, -right)
     case '−':
-      return difference(left, right)
+      return getDifference(left, right)
     case '×':
       return left * right
     case '^':
       return raise(left, right)
     case '|': {
       const joined = Number(`${left}${right}`)
-      return Number.isSafeInteger(joined) ? joined : Infinity
+      return Number.isSafeInteger(joined) && left >= 0 ? joined : Infinity
     }
     default:
-      return left / right
+      return divide(left, right)
   }
 }
 
@@ -104,11 +111,11 @@ export function solveFor(formula: Formula, result: number, context: EvaluationCo
   const unknown = onLeft ? formula.left : formula.right
   switch (formula.op) {
     case '+':
-      return solveFor(unknown, difference(result, other), context)
+      return solveFor(unknown, getDifference(result, other), context)
     case '×':
       return solveFor(unknown, result / other, context)
     case '−':
-      return solveFor(unknown, difference(other, onLeft ? -result : result), context)
+      return solveFor(unknown, getDifference(other, onLeft ? -result : result), context)
     case '÷':
       return solveFor(unknown, onLeft ? result * other : other / result, context)
     case '^': {

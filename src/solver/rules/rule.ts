@@ -105,15 +105,15 @@ export function generateTerms(rule: Rule, length: number): number[] {
   }
   const { formulas } = rule.shape
   const parts = rule.parts.map((side) => generateTerms(side, length - terms.length))
-  const place: EvaluationContext = { terms, termIndex: terms.length, parts, partIndex: 0 }
-  for (; place.termIndex < length; place.termIndex++, place.partIndex++) {
-    terms.push(evaluate(formulas[place.partIndex % formulas.length], place))
+  const context: EvaluationContext = { terms, termIndex: terms.length, parts, partIndex: 0 }
+  for (; context.termIndex < length; context.termIndex++, context.partIndex++) {
+    terms.push(evaluate(formulas[context.partIndex % formulas.length], context))
   }
   return terms
 }
 
-export function termAt(rule: Rule, place: number): number {
-  return generateTerms(rule, place + 1)[place]
+export function getTermAt(rule: Rule, index: number): number {
+  return generateTerms(rule, index + 1)[index]
 }
 
 /** The chain that makes `terms`, if one does. A blank among its seeds is worked out backwards. */
@@ -125,17 +125,21 @@ export function fitChain(
 ): Chain | null {
   const { order, formulas } = shape
   const filled = terms.slice()
-  for (let seed = order - 1; seed >= 0; seed--) {
-    for (let at = Math.min(seed + order, terms.length - 1); isBlank(filled[seed]); at--) {
-      if (at < order) return null
-      const formula = formulas[(at - order) % formulas.length]
-      if (!leavesOf(formula, 'earlier').includes(at - seed)) continue
-      const parts = sides.map((side) => generateTerms(side, at - order + 1))
-      filled[seed] = solveFor(formula, filled[at], {
+  for (let seedIndex = order - 1; seedIndex >= 0; seedIndex--) {
+    for (
+      let termIndex = Math.min(seedIndex + order, terms.length - 1);
+      isBlank(filled[seedIndex]);
+      termIndex--
+    ) {
+      if (termIndex < order) return null
+      const formula = formulas[(termIndex - order) % formulas.length]
+      if (!leavesOf(formula, 'earlier').includes(termIndex - seedIndex)) continue
+      const parts = sides.map((side) => generateTerms(side, termIndex - order + 1))
+      filled[seedIndex] = solveFor(formula, filled[termIndex], {
         terms: filled,
-        termIndex: at,
+        termIndex,
         parts,
-        partIndex: at - order,
+        partIndex: termIndex - order,
       })
     }
   }

@@ -1,4 +1,4 @@
-import { difference, same } from '../numbers/compare'
+import { getDifference, same } from '../numbers/compare'
 import { getListingCost, getTermCost } from '../rules/cost'
 import { generateTerms, type Rule } from '../rules/rule'
 import { findRules, type SearchEffort } from './search'
@@ -29,7 +29,7 @@ function toCorrection(terms: number[], rule: Rule): Correction | null {
   const mismatches = terms.flatMap((term, i) => (same(term, expected[i]) ? [] : [i]))
   const [index] = mismatches
   if (mismatches.length !== 1 || rule.spare === 0 || !Number.isFinite(expected[index])) return null
-  const distanceCost = DISTANCE_WEIGHT * getTermCost(difference(terms[index], expected[index]))
+  const distanceCost = DISTANCE_WEIGHT * getTermCost(getDifference(terms[index], expected[index]))
   return { index, value: expected[index], cost: rule.cost + distanceCost }
 }
 

@@ -9,7 +9,7 @@ import type { SeriesStats } from './seriesStats'
 import { splitDecimals, splitDigits, splitReversed } from './splitDigits'
 import { splitFractions } from './splitFractions'
 
-type Generator<Candidate> = {
+type CandidateGenerator<Candidate> = {
   /** The shape budget below which the generator is not called. */
   minBudget: number
   /** The shape budget that its candidates use in addition to their shape's cost. */
@@ -23,7 +23,7 @@ const RECURRENCE_GUESSES = [...neighbourShapes, ...combinedShapes].map((shape) =
   createGuess(shape),
 )
 
-export const GUESS_GENERATORS: Generator<Guess>[] = [
+export const GUESS_GENERATORS: CandidateGenerator<Guess>[] = [
   { minBudget: 3, extraBudget: 0, generate: guessSigns },
   { minBudget: 4, extraBudget: 3, generate: guessPowers },
   { minBudget: 5, extraBudget: 2, generate: guessTurns },
@@ -34,7 +34,7 @@ export const GUESS_GENERATORS: Generator<Guess>[] = [
   { minBudget: 7, extraBudget: 3, generate: guessOffsets },
 ]
 
-export const SPLIT_GENERATORS: Generator<Split>[] = [
+export const SPLIT_GENERATORS: CandidateGenerator<Split>[] = [
   { minBudget: 4, extraBudget: 2, generate: splitRoots },
   { minBudget: 5, extraBudget: 3, generate: splitFractions },
   { minBudget: 7, extraBudget: 0, generate: splitDecimals },

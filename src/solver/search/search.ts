@@ -15,7 +15,7 @@ import {
 import { createGuess, type Guess, type Split } from './candidates'
 import { addDirectFits, addTopLevelFits } from './directFits'
 import { GUESS_GENERATORS, HOP_GUESSES, SPLIT_GENERATORS } from './generators'
-import { addRule, type SearchLimits, type SearchState, spendWork } from './searchState'
+import { addRule, consumeWork, type SearchLimits, type SearchState } from './searchState'
 import { getSeriesStats } from './seriesStats'
 import { solveSideSeries } from './sideSeries'
 
@@ -46,7 +46,7 @@ function tryGuess(state: SearchState, guess: Guess, prefixCosts: number[], budge
   const seedCost = prefixCosts[shape.order]
   const maxCost = limits.maxCost - guess.cost - seedCost
   if (shape.cost > budget || stats.knownCount - shape.order < 2 || maxCost <= 0) return
-  if (!spendWork(limits, 1)) return
+  if (!consumeWork(limits, 1)) return
   const values = solveSideSeries(stats, guess)
   if (!values) return
 
@@ -135,7 +135,7 @@ function tryGroups(state: SearchState, guess: Guess): void {
   const { shape } = guess
   const { terms } = state.stats
   const groupSize = shape.formulas.length
-  if (terms.length < 2 * groupSize + 2 || !spendWork(state.limits, terms.length)) return
+  if (terms.length < 2 * groupSize + 2 || !consumeWork(state.limits, terms.length)) return
   const values = solveSideSeries(state.stats, guess)
   if (!values) return
   const findMemberRule = (series: number[], memberIndex: number): Rule | undefined =>
@@ -180,7 +180,7 @@ function addCompositeFits(state: SearchState): void {
   tryStrands(state, 2)
   tryStrands(state, 3)
   for (const { minBudget, extraBudget, generate } of GUESS_GENERATORS) {
-    if (minBudget > shapeBudget || !spendWork(limits, stats.terms.length)) continue
+    if (minBudget > shapeBudget || !consumeWork(limits, stats.terms.length)) continue
     const guesses = generate(stats)
     for (let i = 0; i < guesses.length; i++) {
       tryGuess(state, guesses[i], prefixCosts, shapeBudget - extraBudget)
@@ -188,13 +188,13 @@ function addCompositeFits(state: SearchState): void {
   }
   if (isTopLevel) for (const guess of GROUP_GUESSES) tryGroups(state, guess)
   for (const { minBudget, extraBudget, generate } of SPLIT_GENERATORS) {
-    if (minBudget > shapeBudget || !spendWork(limits, stats.terms.length)) continue
+    if (minBudget > shapeBudget || !consumeWork(limits, stats.terms.length)) continue
     for (const split of generate(stats)) trySplit(state, split, shapeBudget - extraBudget)
   }
 }
 
 function searchSeries(terms: number[], limits: SearchLimits): Rule[] {
-  if (limits.maxCost <= 0 || !spendWork(limits, terms.length)) return []
+  if (limits.maxCost <= 0 || !consumeWork(limits, terms.length)) return []
   const state: SearchState = { limits, stats: getSeriesStats(terms), rules: [] }
   addDirectFits(state)
   const canRecurse =

@@ -1,5 +1,5 @@
 import { operatorOn } from '../rules/formula'
-import { type Rule, termAt } from '../rules/rule'
+import { type Rule, getTermAt } from '../rules/rule'
 import type { SeriesStats } from './seriesStats'
 
 /** Added to a top-level rule that continues integer terms with a fraction. */
@@ -35,7 +35,7 @@ export type SearchLimits = {
 export type SearchState = { limits: SearchLimits; stats: SeriesStats; rules: Rule[] }
 
 /** Deducts `amount` from the remaining work, and returns whether there was enough. */
-export function spendWork({ shared }: SearchLimits, amount: number): boolean {
+export function consumeWork({ shared }: SearchLimits, amount: number): boolean {
   shared.remainingWork -= amount
   return shared.remainingWork >= 0
 }
@@ -56,7 +56,7 @@ function multipliesByZero(rule: Rule): boolean {
 }
 
 function predictsFractionFromIntegers({ terms, allIntegers }: SeriesStats, rule: Rule): boolean {
-  return allIntegers && Math.abs(termAt(rule, terms.length) % 1) > 0
+  return allIntegers && Math.abs(getTermAt(rule, terms.length) % 1) > 0
 }
 
 /** Inserts `candidate` if it meets the limits, and lowers `maxCost` for the rest of the search. */

@@ -1,5 +1,5 @@
 import { aroundAnyPoint, aroundThePoint, reversedTerms, sideBySide } from '../catalogue/digits'
-import { agrees, difference, isBlank } from '../numbers/compare'
+import { agrees, getDifference, isBlank } from '../numbers/compare'
 import { raise } from '../rules/formula'
 import { applyMove, reversed } from '../rules/moves'
 import type { Split } from './candidates'
@@ -27,7 +27,7 @@ export function splitDecimals({ terms, allIntegers }: SeriesStats): Split[] {
   const integers = terms.map(Math.floor)
   for (let decimalPlaces = 1; decimalPlaces <= aroundThePoint.length; decimalPlaces++) {
     const scale = raise(10, decimalPlaces)
-    const decimals = terms.map((term, i) => difference(term * scale, integers[i] * scale))
+    const decimals = terms.map((term, i) => getDifference(term * scale, integers[i] * scale))
     if (decimals.every((value) => isBlank(value) || Number.isInteger(value))) {
       return [
         { shape: aroundThePoint[decimalPlaces - 1], sides: [integers, decimals] },
