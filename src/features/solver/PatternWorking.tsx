@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  terms: { flexShrink: 1 },
+  terms: { flexShrink: 1, minWidth: 0 },
 })
