@@ -13,7 +13,7 @@ export function same(a: number, b: number): boolean {
 /** `a − b` without floating-point cancellation error: 1000000.2 − 1000000.1 is exactly 0.1. */
 export function getDifference(a: number, b: number): number {
   const unrounded = a - b
-  if (unrounded === Math.floor(unrounded) || unrounded !== unrounded) return unrounded
+  if (unrounded % 1 === 0 || !Number.isFinite(unrounded)) return unrounded
   const scale = 10 ** (14 - Math.floor(Math.log10(Math.max(Math.abs(a), Math.abs(b)))))
   return Math.round(unrounded * scale) / scale
 }

@@ -48,18 +48,18 @@ export function operatorOn(formula: Formula, index: number): Operator | null {
 /** By repeated multiplication, because `**` rounds differently from one engine to the next. */
 export function raise(base: number, exponent: number): number {
   if (isBlank(exponent)) return exponent
-  if (!Number.isFinite(base)) return base
-  if (!Number.isInteger(exponent) || Math.abs(exponent) > 64) return Infinity
-  if (base === 0 && exponent === 0) return Infinity
+  const factorCount = exponent < 0 ? -exponent : exponent
+  if (factorCount % 1 !== 0 || factorCount > 64) return Infinity
+  if (base === Infinity || base === -Infinity || (base === 0 && exponent === 0)) return Infinity
   let power = 1
-  for (let i = Math.abs(exponent); i > 0; i--) power *= base
+  for (let i = 0; i < factorCount; i++) power *= base
   return exponent < 0 ? 1 / power : power
 }
 
 /** Non-finite if `divisor` is undefined (infinite), zero, or the rounding residue of a zero. */
 function divide(dividend: number, divisor: number): number {
-  const isInvalid = Math.abs(divisor) < TOLERANCE || Math.abs(divisor) === Infinity
-  return isInvalid ? Infinity : dividend / divisor
+  const magnitude = Math.abs(divisor)
+  return magnitude < TOLERANCE || magnitude === Infinity ? Infinity : dividend / divisor
 }
 
 function applyOperator(left: number, op: Operator, right: number): number {

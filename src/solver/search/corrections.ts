@@ -6,8 +6,13 @@ import { findRules, type SearchEffort } from './search'
 /** Each of this many first terms is blanked in turn. The work is divided among the attempts. */
 const CORRECTION_WINDOW = 12
 
-const SUSPECT_EFFORT: SearchEffort = { shapeBudget: 11, maxNestedBudget: 4, maxWork: 5500 }
-const TYPO_CHECK_EFFORT: SearchEffort = { shapeBudget: 6, maxNestedBudget: 4, maxWork: 1500 }
+const SUSPECT_EFFORT: SearchEffort = {
+  shapeBudget: 11,
+  maxSideBudget: 4,
+  maxStrandBudget: 3,
+  maxWork: 5500,
+}
+const TYPO_CHECK_EFFORT: SearchEffort = { ...SUSPECT_EFFORT, shapeBudget: 6, maxWork: 1500 }
 
 /** How much cheaper than listing the other terms a rule must be to imply a wrong term. */
 const MIN_SAVING = 6

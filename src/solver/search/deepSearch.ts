@@ -5,7 +5,12 @@ import { SEARCH_WINDOW } from './candidates'
 import { fitCycle } from './directFits'
 import { findRules, type SearchEffort } from './search'
 
-const FULL_EFFORT: SearchEffort = { shapeBudget: 11, maxNestedBudget: 6, maxWork: 6000 }
+const FULL_EFFORT: SearchEffort = {
+  shapeBudget: 11,
+  maxSideBudget: 6,
+  maxStrandBudget: 6,
+  maxWork: 6000,
+}
 
 /** A rule may cost this share of listing the terms after the first, plus `ACCEPTANCE_OFFSET`. */
 const ACCEPTANCE_SHARE = 0.7

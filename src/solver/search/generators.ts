@@ -17,7 +17,12 @@ type CandidateGenerator<Candidate> = {
   generate: (stats: SeriesStats) => Candidate[]
 }
 
-export const HOP_GUESSES = [gaps, ratios, divisors].map((shape) => createGuess(shape))
+const RISING_HOP_GUESSES = [createGuess(gaps), createGuess(ratios)]
+const FALLING_HOP_GUESSES = [...RISING_HOP_GUESSES, createGuess(divisors)]
+
+export function guessHops({ terms, peakIndex }: SeriesStats): Guess[] {
+  return peakIndex < terms.length / 2 ? FALLING_HOP_GUESSES : RISING_HOP_GUESSES
+}
 
 const RECURRENCE_GUESSES = [...neighbourShapes, ...combinedShapes].map((shape) =>
   createGuess(shape),

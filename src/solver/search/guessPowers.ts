@@ -25,9 +25,14 @@ const POWER_STEPS: Power[] = createRange(-1, 1)
   .flatMap((exponent) => createRange(-2, 2).map((base) => ({ base, exponent })))
   .filter(({ base, exponent }) => base !== 0 || exponent !== 0)
 
+/** Small terms get a smaller tolerance, because small powers lie close together. */
+function getTolerance({ maxMagnitude }: SeriesStats): number {
+  return Math.min(MAX_DISTANCE, maxMagnitude / 6)
+}
+
 function isNearPower(stats: SeriesStats, index: number, base: number, exponent: number): boolean {
   const distance = Math.abs(stats.terms[index] - raise(base, exponent))
-  return distance <= Math.min(MAX_DISTANCE, stats.maxMagnitude / 6)
+  return distance <= getTolerance(stats)
 }
 
 /** The powers that are close to the peak term. */
@@ -49,14 +54,19 @@ function findPeakPowers(stats: SeriesStats): Power[] {
   )
 }
 
-/** Whether the terms are close to the powers from `first` on. The last of a falling series is exempt, as its adjustment is the largest. */
-function followsPowers(stats: SeriesStats, first: Power, step: Power): boolean {
+/**
+ * Whether the terms are close to the powers that pass through `peak` in steps of `step`. The last
+ * term of a falling series is exempt, because its adjustment is the largest.
+ */
+function followsPowers(stats: SeriesStats, peak: Power, step: Power, tolerance: number): boolean {
   const { terms, peakIndex } = stats
-  const exemptIndex = peakIndex === 0 ? terms.length - 1 : -1
-  for (let i = 0; i < terms.length; i++) {
-    if (isBlank(terms[i]) || i === exemptIndex) continue
-    const base = first.base + step.base * i
-    if (!isNearPower(stats, i, base, first.exponent + step.exponent * i)) return false
+  const testedCount = peakIndex === 0 ? terms.length - 1 : terms.length
+  for (let i = 0; i < testedCount; i++) {
+    const offset = i - peakIndex
+    if (offset === 0 || isBlank(terms[i])) continue
+    const error =
+      terms[i] - raise(peak.base + step.base * offset, peak.exponent + step.exponent * offset)
+    if (error > tolerance || error < -tolerance) return false
   }
   return true
 }
@@ -64,17 +74,15 @@ function followsPowers(stats: SeriesStats, first: Power, step: Power): boolean {
 /** Bases and exponents with fixed steps that pass through `peak`. */
 function guessSteppedPowers(stats: SeriesStats, peak: Power): Guess[] {
   const { terms, peakIndex } = stats
+  const tolerance = getTolerance(stats)
   const guesses: Guess[] = []
   for (let i = 0; i < POWER_STEPS.length; i++) {
     const step = POWER_STEPS[i]
     if (peak.exponent === 1 && step.exponent === 0) continue
-    const first = {
-      base: peak.base - step.base * peakIndex,
-      exponent: peak.exponent - step.exponent * peakIndex,
-    }
-    if (!followsPowers(stats, first, step)) continue
-    const parts = [counting(first.base, step.base), counting(first.exponent, step.exponent)]
-    guesses.push(createGuess(powerPlus, parts, terms.length))
+    if (!followsPowers(stats, peak, step, tolerance)) continue
+    const bases = counting(peak.base - step.base * peakIndex, step.base)
+    const exponents = counting(peak.exponent - step.exponent * peakIndex, step.exponent)
+    guesses.push(createGuess(powerPlus, [bases, exponents], terms.length))
   }
   return guesses
 }

@@ -14,7 +14,7 @@ import {
 } from '../rules/rule'
 import { createGuess, type Guess, type Split } from './candidates'
 import { addDirectFits, addTopLevelFits } from './directFits'
-import { GUESS_GENERATORS, HOP_GUESSES, SPLIT_GENERATORS } from './generators'
+import { GUESS_GENERATORS, guessHops, SPLIT_GENERATORS } from './generators'
 import { addRule, consumeWork, type SearchLimits, type SearchState } from './searchState'
 import { getSeriesStats } from './seriesStats'
 import { solveSideSeries } from './sideSeries'
@@ -45,7 +45,7 @@ function tryGuess(state: SearchState, guess: Guess, prefixCosts: number[], budge
   const { shape, fixedParts } = guess
   const seedCost = prefixCosts[shape.order]
   const maxCost = limits.maxCost - guess.cost - seedCost
-  if (shape.cost > budget || stats.knownCount - shape.order < 2 || maxCost <= 0) return
+  if (stats.knownCount - shape.order < 2 || maxCost <= 0) return
   if (!consumeWork(limits, 1)) return
   const values = solveSideSeries(stats, guess)
   if (!values) return
@@ -56,7 +56,7 @@ function tryGuess(state: SearchState, guess: Guess, prefixCosts: number[], budge
     maxCost,
     costSlack: hiddenCount > 0 ? BLANK_COST_SLACK : 0,
     maxListingCost: prefixCosts[stats.terms.length] - seedCost + LISTING_COST_TOLERANCE,
-    shapeBudget: Math.min(limits.shared.maxNestedBudget, budget - shape.cost - NESTING_BUDGET),
+    shapeBudget: Math.min(limits.shared.maxSideBudget, budget - shape.cost - NESTING_BUDGET),
     isTopLevel: false,
     minSpare: hiddenCount > 0 ? 0 : limits.minSpare,
     allowsUnconfirmed: limits.isTopLevel && shape.order === 1 && fixedParts.length === 0,
@@ -96,7 +96,7 @@ function findRuleForEach(
         maxCost: limits.maxCost - outerCost - getJointCost(rules),
         costSlack: 0,
         maxListingCost: Infinity,
-        shapeBudget: Math.min(limits.shared.maxNestedBudget, shapeBudget),
+        shapeBudget: Math.min(limits.shared.maxStrandBudget, shapeBudget),
         isTopLevel: false,
         minSpare: allowsShortSide && countKnown(side) <= 2 ? 0 : 1,
         allowsUnconfirmed: false,
@@ -176,14 +176,15 @@ function addCompositeFits(state: SearchState): void {
   if (!isTopLevel) limits.maxCost = Math.min(limits.maxCost, listingCost + SIDE_COST_TOLERANCE)
 
   // Common kinds go first, so that they are tried even if the work runs out.
-  for (const guess of HOP_GUESSES) tryGuess(state, guess, prefixCosts, shapeBudget)
+  for (const guess of guessHops(stats)) tryGuess(state, guess, prefixCosts, shapeBudget)
   tryStrands(state, 2)
   tryStrands(state, 3)
   for (const { minBudget, extraBudget, generate } of GUESS_GENERATORS) {
     if (minBudget > shapeBudget || !consumeWork(limits, stats.terms.length)) continue
     const guesses = generate(stats)
+    const budget = shapeBudget - extraBudget
     for (let i = 0; i < guesses.length; i++) {
-      tryGuess(state, guesses[i], prefixCosts, shapeBudget - extraBudget)
+      if (guesses[i].shape.cost <= budget) tryGuess(state, guesses[i], prefixCosts, budget)
     }
   }
   if (isTopLevel) for (const guess of GROUP_GUESSES) tryGroups(state, guess)
@@ -208,7 +209,12 @@ function searchSeries(terms: number[], limits: SearchLimits): Rule[] {
 }
 
 /** How much a search may try. See `SearchLimits` for the meaning of each budget. */
-export type SearchEffort = { shapeBudget: number; maxNestedBudget: number; maxWork: number }
+export type SearchEffort = {
+  shapeBudget: number
+  maxSideBudget: number
+  maxStrandBudget: number
+  maxWork: number
+}
 
 /**
  * The cheapest rule under `maxCost` that produces `terms`, then those within `costSlack` of it.
@@ -218,7 +224,7 @@ export function findRules(
   terms: number[],
   maxCost: number,
   costSlack: number,
-  { shapeBudget, maxNestedBudget, maxWork }: SearchEffort,
+  { shapeBudget, maxSideBudget, maxStrandBudget, maxWork }: SearchEffort,
 ): Rule[] {
   return searchSeries(terms, {
     maxCost,
@@ -228,6 +234,6 @@ export function findRules(
     isTopLevel: true,
     minSpare: 1,
     allowsUnconfirmed: true,
-    shared: { remainingWork: maxWork, maxNestedBudget },
+    shared: { remainingWork: maxWork, maxSideBudget, maxStrandBudget },
   })
 }

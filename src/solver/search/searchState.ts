@@ -9,8 +9,10 @@ const FRACTIONAL_PREDICTION_COST = 1.5
 type SharedLimits = {
   /** Counts examined terms rather than time, so every device returns the same result. */
   remainingWork: number
-  /** The largest shape budget of a side series or strand. */
-  maxNestedBudget: number
+  /** The largest shape budget of a solved side series. */
+  maxSideBudget: number
+  /** The largest shape budget of a strand, or of a side series of a split. */
+  maxStrandBudget: number
 }
 
 export type SearchLimits = {

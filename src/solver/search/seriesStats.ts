@@ -16,12 +16,14 @@ export function getSeriesStats(terms: number[]): SeriesStats {
   let peakIndex = 0
   let maxMagnitude = -Infinity
   for (let i = 0; i < terms.length; i++) {
-    if (isBlank(terms[i])) continue
+    const term = terms[i]
+    if (isBlank(term)) continue
     knownCount++
-    if (!Number.isInteger(terms[i])) allIntegers = false
-    if (Math.abs(terms[i]) > maxMagnitude) {
+    if (term % 1 !== 0) allIntegers = false
+    const magnitude = term < 0 ? -term : term
+    if (magnitude > maxMagnitude) {
       peakIndex = i
-      maxMagnitude = Math.abs(terms[i])
+      maxMagnitude = magnitude
     }
   }
   return { terms, knownCount, allIntegers, peakIndex, maxMagnitude }
