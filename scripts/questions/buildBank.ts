@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto'
 
 import type { Difficulty, Question } from '../../src/questions/question'
-import { formatSeries } from '../../src/quiz/coaching'
-import { lessonOn } from '../../src/solver'
+import { formatSeries, getLesson } from '../../src/quiz/coaching'
 import { type Random, seededRandom } from '../lib/random'
 import { EASY } from './easy'
 import { type Puzzle, findUnfairness } from './fairness'
@@ -56,7 +55,7 @@ function generateDrafts(recipe: Recipe, difficulty: Difficulty, usedKeys: Set<st
     const keys = getDuplicateKeys(series, blankIndex)
     const showsAnswer = recipe.kind !== 'cycle' && puzzle.terms.includes(puzzle.answer)
     if (showsAnswer || keys.some((key) => usedKeys.has(key))) continue
-    const pattern = lessonOn(formatSeries(puzzle))?.pattern
+    const pattern = getLesson(puzzle)?.pattern
     if (pattern?.id !== recipe.kind || findUnfairness(puzzle)) continue
     for (const key of keys) usedKeys.add(key)
     drafts.push({ ...puzzle, kind: recipe.kind, hint: pattern.hint, steps: pattern.steps })

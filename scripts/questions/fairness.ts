@@ -1,6 +1,5 @@
 import type { Difficulty, Question } from '../../src/questions/question'
-import { containsNumber, drawHint, formatSeries } from '../../src/quiz/coaching'
-import { lessonOn } from '../../src/solver'
+import { containsNumber, drawHint, getLesson } from '../../src/quiz/coaching'
 import { findFits } from '../../src/solver/findFits'
 import { same } from '../../src/solver/numbers/compare'
 import { getTermAt } from '../../src/solver/rules/rule'
@@ -37,7 +36,7 @@ export function findUnfairness(puzzle: Puzzle): string | null {
   }
   // Hints contain the word "one", and 0 has too few plausible wrong options.
   if (Math.abs(answer) < 2) return 'its answer is 0, 1 or −1'
-  const lesson = lessonOn(formatSeries(puzzle))
+  const lesson = getLesson(puzzle)
   if (lesson?.answer !== answer) return 'the solver does not reach its key'
   if (lesson.pattern.tentative) return 'no spare term confirms it'
   if (containsNumber(lesson.pattern.hint, answer)) return 'its hint shows the answer'

@@ -1,5 +1,5 @@
-import { formatSeries } from '../../src/quiz/coaching'
-import { lessonOn, type Slip } from '../../src/solver'
+import { getLesson } from '../../src/quiz/coaching'
+import type { Slip } from '../../src/solver'
 import { acceptedAnswers, type Puzzle } from './fairness'
 import { luck, TRICKS } from './tricks'
 
@@ -19,7 +19,7 @@ function usableSlips(puzzle: Puzzle): Slip[] {
   const largest = Math.max(...[...terms, answer].map(Math.abs))
   const least = Math.min(...terms, answer) < 0 ? -Infinity : 0
   const beside = [terms[blankIndex - 1], terms[blankIndex]]
-  return (lessonOn(formatSeries(puzzle))?.slips ?? []).filter(
+  return (getLesson(puzzle)?.slips ?? []).filter(
     ({ value }) =>
       Number.isInteger(value) &&
       value >= least &&
